@@ -45,7 +45,9 @@ export interface FakeSchedulerOptions {
 }
 
 /** An in-memory notification centre with the limits of `platform`. The permission starts granted. */
-export function createFakeScheduler({ platform = 'ios' }: FakeSchedulerOptions = {}): FakeScheduler {
+export function createFakeScheduler({
+  platform = 'ios',
+}: FakeSchedulerOptions = {}): FakeScheduler {
   const calls: SchedulerCall[] = [];
   const listed = new Map<string, FakeNotification>();
   const delivered = new Map<string, FakeNotification>();
@@ -108,7 +110,8 @@ export function createFakeScheduler({ platform = 'ios' }: FakeSchedulerOptions =
     },
     async requestPermission() {
       await recordCall({ method: 'requestPermission' });
-      if (permission.status === 'undetermined') permission = { ...permission, status: promptAnswer };
+      if (permission.status === 'undetermined')
+        permission = { ...permission, status: promptAnswer };
       return permission;
     },
     requestExactAlarms: () => recordCall({ method: 'requestExactAlarms' }),
