@@ -1,0 +1,24 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+
+import { FONTS } from '@/constants/theme';
+
+const FONT_ASSETS = {
+  [FONTS.regular]: Inter_400Regular,
+  [FONTS.medium]: Inter_500Medium,
+  [FONTS.semibold]: Inter_600SemiBold,
+  [FONTS.bold]: Inter_700Bold,
+  [FONTS.extrabold]: Inter_800ExtraBold,
+  ...Ionicons.font,
+};
+
+/** Returns true once loading has ended. After a failure, text falls back to the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts(FONT_ASSETS);
+  return isLoaded || error !== null;
+}
