@@ -1,0 +1,13 @@
+import { MAX_CATEGORY_NAME_LENGTH } from '@/constants/limits';
+
+import { createRequiredTextSchema } from './text';
+
+export interface Category {
+  id: string;
+  name: string;
+}
+
+export const categoryNameSchema = createRequiredTextSchema(
+  'category name',
+  MAX_CATEGORY_NAME_LENGTH,
+);
