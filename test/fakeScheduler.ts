@@ -28,6 +28,8 @@ export interface FakeScheduler extends Scheduler {
   /** The listed notifications that will fire, soonest first. */
   getArmed(): FakeNotification[];
   getDelivered(): FakeNotification[];
+  /** The options that create a scheduler in the same state. */
+  getSnapshot(): Required<FakeSchedulerOptions>;
   setPermission(permission: Partial<NotificationPermission>): void;
   /** Sets the user's answer to the system prompt, which only an `undetermined` status shows. */
   setPromptAnswer(answer: 'granted' | 'denied'): void;
@@ -42,18 +44,23 @@ export interface FakeScheduler extends Scheduler {
 
 export interface FakeSchedulerOptions {
   platform?: 'ios' | 'android';
+  permission?: NotificationPermission;
+  /** The notifications that are pending at the start. */
+  notifications?: FakeNotification[];
 }
 
 /** An in-memory notification centre with the limits of `platform`. The permission starts granted. */
-export function createFakeScheduler({
-  platform = 'ios',
-}: FakeSchedulerOptions = {}): FakeScheduler {
+export function createFakeScheduler(options: FakeSchedulerOptions = {}): FakeScheduler {
+  const { platform = 'ios', notifications = [] } = options;
   const calls: SchedulerCall[] = [];
-  const listed = new Map<string, FakeNotification>();
+  const listed = new Map(notifications.map((notification) => [notification.id, notification]));
   const delivered = new Map<string, FakeNotification>();
   const droppedIds = new Set<string>();
   const listeners = new Set<(response: NotificationResponse) => void>();
-  let permission: NotificationPermission = { status: 'granted', canScheduleExact: true };
+  let permission: NotificationPermission = options.permission ?? {
+    status: 'granted',
+    canScheduleExact: true,
+  };
   let promptAnswer: 'granted' | 'denied' = 'granted';
   let latencyMs = 0;
   let launchResponse: NotificationResponse | null = null;
@@ -128,6 +135,7 @@ export function createFakeScheduler({
     getListed,
     getArmed: () => getListed().filter(({ id }) => !droppedIds.has(id)),
     getDelivered: () => [...delivered.values()],
+    getSnapshot: () => ({ platform, permission, notifications: getListed() }),
     setPermission(changes) {
       permission = { ...permission, ...changes };
     },
