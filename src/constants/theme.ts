@@ -5,6 +5,7 @@ const LIGHT_COLORS = {
   column: '#EEF1F4',
   card: '#FFFFFF',
   cardElevated: '#FFFFFF',
+  sheet: '#F8F9FA',
   border: '#E1E5EA',
   text: '#16191D',
   textSecondary: '#5A6470',
@@ -26,6 +27,8 @@ const LIGHT_COLORS = {
   control: '#2A45600F',
   /** The unfilled part of a switch. */
   track: '#C9CFD6',
+  /** The selected segment of a segmented control. */
+  thumb: '#FFFFFF',
   scrim: '#16191D66',
 };
 
@@ -37,6 +40,7 @@ const DARK_COLORS: Colors = {
   column: '#191A1C',
   card: '#232528',
   cardElevated: '#2E3135',
+  sheet: '#191A1C',
   border: '#33363B',
   text: '#F5F7F9',
   textSecondary: '#A3ABB5',
@@ -53,6 +57,7 @@ const DARK_COLORS: Colors = {
   dangerTint: '#41201C',
   control: '#DCE8F512',
   track: '#44484E',
+  thumb: '#383C41',
   scrim: '#000000A6',
 };
 

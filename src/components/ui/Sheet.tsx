@@ -1,0 +1,129 @@
+import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES, SPACING } from '@/constants/theme';
+import { SLIDE } from '@/theme';
+
+import { useOverlay } from './overlayStack';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetContent, type SheetContentProps } from './SheetContent';
+
+export interface SheetProps extends SheetContentProps {
+  isOpen: boolean;
+  /** The user asks to close: a drag, the backdrop, the close button or Android's back button. */
+  onClose: () => void;
+  /** A drag springs back and only calls `onClose`, which can confirm before it clears `isOpen`. */
+  isGuarded?: boolean;
+  /** Pass false to ignore every request to close, such as during a save. */
+  isDismissible?: boolean;
+}
+
+/**
+ * A bottom sheet that is as tall as its content and scrolls beyond that. Sheets stack. The content
+ * mounts anew on each opening and renders outside the navigator, so it cannot use navigation hooks.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  const [history, setHistory] = useState({ wasOpen: false, openCount: 0 });
+  if (history.wasOpen !== props.isOpen) {
+    setHistory({ wasOpen: props.isOpen, openCount: history.openCount + Number(props.isOpen) });
+  }
+
+  // Each opening gets its own modal, because a modal cannot be presented while it is closing.
+  return history.openCount > 0 && <SheetModal key={history.openCount} {...props} />;
+}
+
+function SheetModal({
+  isOpen,
+  onClose,
+  isGuarded = false,
+  isDismissible = true,
+  ...contentProps
+}: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const hasSettledRef = useRef(false);
+
+  // The modal keeps its callbacks through the closing animation, so they read props from a ref.
+  const latestRef = useRef({ isOpen, isGuarded, isDismissible, onClose });
+  useLayoutEffect(() => {
+    latestRef.current = { isOpen, isGuarded, isDismissible, onClose };
+    return () => {
+      latestRef.current.isOpen = false;
+    };
+  });
+
+  const requestClose = useCallback(() => {
+    const latest = latestRef.current;
+    if (latest.isOpen && latest.isDismissible) latest.onClose();
+  }, []);
+  const overlayId = useOverlay(isOpen, requestClose);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    if (!isOpen || !modal) return;
+    Keyboard.dismiss();
+    modal.present();
+    return () => {
+      modal.dismiss();
+      // Before it settles, a modal may have no layout to animate from. A second call unmounts it.
+      if (!hasSettledRef.current) modal.dismiss();
+    };
+  }, [isOpen]);
+
+  function handleAnimate(_fromIndex: number, toIndex: number): void {
+    const latest = latestRef.current;
+    if (toIndex === -1 && latest.isOpen) {
+      if (latest.isGuarded) modalRef.current?.expand();
+      requestClose();
+    } else if (toIndex !== -1 && !latest.isOpen) {
+      modalRef.current?.dismiss();
+    }
+  }
+
+  /** Covers a drag to the very bottom, which closes the modal with no animation. */
+  function handleDismiss(): void {
+    if (!latestRef.current.isOpen) return;
+    if (latestRef.current.isGuarded) modalRef.current?.present();
+    requestClose();
+  }
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.sm}
+      animationConfigs={SLIDE}
+      enablePanDownToClose={isDismissible}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      // An edge-to-edge window does not resize for the keyboard, so the sheet must move itself.
+      android_keyboardInputMode="adjustPan"
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{ marginHorizontal: Math.max(0, (width - SIZES.maxContentWidth) / 2) }}
+      onAnimate={handleAnimate}
+      onChange={() => {
+        hasSettledRef.current = true;
+      }}
+      onDismiss={handleDismiss}
+    >
+      <SheetContent
+        {...contentProps}
+        overlayId={overlayId}
+        onClose={isDismissible ? requestClose : undefined}
+      />
+    </BottomSheetModal>
+  );
+}
