@@ -1,17 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { TASK_STATUSES, type TaskStatus } from '@/domain/task';
+import { STATUS_LABELS, TASK_STATUSES, type TaskStatus } from '@/domain/task';
 
 import { Icon, type IconName } from './Icon';
 import { SegmentedControl } from './SegmentedControl';
 import type { TextColor } from './Text';
 
-export const STATUS_LABELS: Record<TaskStatus, string> = {
-  todo: 'To Do',
-  in_progress: 'In Progress',
-  blocked: 'Blocked',
-  done: 'Done',
-};
+export { STATUS_LABELS };
 
 export const STATUS_COLORS: Record<TaskStatus, TextColor> = {
   todo: 'textSecondary',
