@@ -8,18 +8,16 @@ STAND_IN_PROVIDER_PORT = os.environ.get("STAND_IN_PROVIDER_PORT", "8001")
 
 ENVIRONMENT_DEFAULTS = {
     "SECRET_KEY": "development-secret-key-that-protects-nothing",
-    "DATABASE_URL": "postgres:///lanewise_dev",
     "AI_BASE_URL": f"http://127.0.0.1:{STAND_IN_PROVIDER_PORT}/v1",
     "AI_API_KEY": "stand-in",
     "AI_CHAT_MODEL": "stand-in",
     "AI_TRANSCRIPTION_MODEL": "stand-in",
-    "REGISTRATION_RATE_LIMIT": "100000/minute",
-    "CRASH_REPORT_RATE_LIMIT": "100000/minute",
-    "AI_RATE_LIMIT": "100000/minute",
     "AI_DAILY_QUOTA": "1000000",
 }
 for name, value in ENVIRONMENT_DEFAULTS.items():
     os.environ.setdefault(name, value)
+
+from corsheaders.defaults import default_headers
 
 from config.settings.base import *
 
@@ -28,10 +26,11 @@ ALLOWED_HOSTS = ["*"]
 # The browser preview is served from another origin.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOW_ALL_ORIGINS = True
+CORS_ALLOW_HEADERS = [*default_headers, "x-request-id"]
 CORS_EXPOSE_HEADERS = ["Retry-After"]
 
 RECEIPT_VERIFIERS = dict.fromkeys(RECEIPT_VERIFIERS, "stand_in_verifier.StandInVerifier")
-RATE_LIMITS["receipt_verification"] = RATE_LIMITS["token_refresh"] = "100000/minute"
+RATE_LIMITS = dict.fromkeys(RATE_LIMITS, "1000/second")
 
 RATE_LIMIT_STORAGE_URL = "memory://"
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
@@ -45,3 +44,6 @@ STORAGES = {
 }
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 OPERATOR_EMAIL = "operator@example.com"
+
+# One line per request would bury Expo's interactive output.
+LOGGING["loggers"]["core"]["level"] = LOGGING["loggers"]["assistant"]["level"] = "WARNING"

@@ -5,6 +5,8 @@ from core.views import HealthView
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("identity.urls")),
+    path("", include("billing.urls")),
+    path("", include("crash_reports.urls")),
     path("", include("assistant.urls")),
 ]
 

@@ -19,3 +19,18 @@ DATABASES["default"]["TEST"] = {"NAME": f"lanewise_test_{os.getpid()}"}
 RATE_LIMIT_STORAGE_URL = "memory://"
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_TASK_ALWAYS_EAGER = True
+STORAGES = {"default": {"BACKEND": "django.core.files.storage.InMemoryStorage"}}
+OPERATOR_EMAIL = "operator@example.com"
+
+# billing/tests/store_fixtures.py replaces these with local mocks.
+APPLE_APP_ID = 1234567890
+APPLE_ISSUER_ID = "test-issuer"
+APPLE_KEY_ID = "test-key-id"
+APPLE_PRIVATE_KEY = ""
+APPLE_ROOT_CERTIFICATES: list[bytes] = []
+APPLE_API_URLS: dict[str, str] = {}
+GOOGLE_SERVICE_ACCOUNT: dict[str, str] = {}
+GOOGLE_PUSH_AUDIENCE = "https://api.example.com/notifications/google"
+GOOGLE_PUSH_SERVICE_ACCOUNT_EMAIL = "push@example.com"
+GOOGLE_API_URL = ""
+GOOGLE_CERTIFICATES_URL = ""

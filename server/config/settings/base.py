@@ -3,6 +3,8 @@
 from datetime import timedelta
 from typing import Any
 
+from celery.schedules import crontab
+
 from config.settings.assistant import *
 from config.settings.environment import env
 
@@ -19,8 +21,10 @@ INSTALLED_APPS = [
     "django.contrib.contenttypes",
     "rest_framework",
     "drf_spectacular",
+    "anymail",
     "identity",
     "billing",
+    "crash_reports",
     "assistant",
 ]
 
@@ -95,6 +99,9 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "core.errors.ErrorCode",
+        "EntitlementStatus": "billing.models.EntitlementStatus",
+        "Plan": "billing.models.Plan",
+        "Store": "billing.models.Store",
         **AI_ENUM_NAME_OVERRIDES,
     },
 }
@@ -102,6 +109,12 @@ SPECTACULAR_SETTINGS = {
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BEAT_SCHEDULE = {
+    "process-daily-crash-reports": {
+        "task": "crash_reports.tasks.process_daily_reports",
+        "schedule": crontab(hour=0, minute=10),
+    }
+}
 
 LOGGING: dict[str, Any] = {
     "version": 1,
