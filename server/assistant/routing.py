@@ -1,3 +1,9 @@
 from typing import Any
 
-websocket_urlpatterns: list[Any] = []
+from django.urls import path
+
+from assistant.api.consumers import ProgressConsumer
+
+websocket_urlpatterns: list[Any] = [
+    path("ai/progress", ProgressConsumer.as_asgi()),  # type: ignore[arg-type]
+]

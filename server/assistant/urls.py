@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from assistant.api.views import RunView, VoiceView
+
+urlpatterns = [
+    path("ai/run", RunView.as_view()),
+    path("ai/voice", VoiceView.as_view()),
+]

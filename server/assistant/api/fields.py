@@ -1,0 +1,97 @@
+from datetime import UTC, datetime
+from enum import StrEnum
+from functools import cache
+from typing import Annotated, Any, Self
+from zoneinfo import ZoneInfo, available_timezones
+
+import pydantic
+from drf_spectacular.utils import extend_schema_field
+from pydantic.alias_generators import to_camel
+from rest_framework import serializers
+
+from assistant.limits import MAX_DATETIME, MAX_TITLE_LENGTH, MIN_DATETIME
+from workload import tasks
+
+Instant = Annotated[pydantic.AwareDatetime, pydantic.Field(ge=MIN_DATETIME, le=MAX_DATETIME)]
+NullableInstant = Annotated[
+    Instant | None,
+    # OpenAPI 3.0 has no null type.
+    pydantic.WithJsonSchema({"type": "string", "format": "date-time", "nullable": True}),
+]
+Count = Annotated[int, pydantic.Field(strict=True, ge=0, le=1_000_000)]
+
+_INSTANT_ADAPTER: pydantic.TypeAdapter[datetime] = pydantic.TypeAdapter(Instant)
+
+
+class OpenTask(pydantic.BaseModel):
+    """The summary of one open task. Any other property is rejected."""
+
+    model_config = pydantic.ConfigDict(alias_generator=to_camel, extra="forbid")
+
+    title: str = pydantic.Field(min_length=1, max_length=MAX_TITLE_LENGTH)
+    status: tasks.OpenStatus
+    priority: tasks.Priority
+    due_at: NullableInstant
+    subtask_count: Count
+    done_subtask_count: Count
+
+    @pydantic.model_validator(mode="after")
+    def validate_subtask_counts(self) -> Self:
+        if self.done_subtask_count > self.subtask_count:
+            raise ValueError("doneSubtaskCount must not exceed subtaskCount")
+        return self
+
+
+@extend_schema_field(OpenTask)  # type: ignore[arg-type]
+class OpenTaskField(serializers.Field[tasks.OpenTask, Any, Any, Any]):
+    """Validates with pydantic: a nested serializer is too slow for MAX_OPEN_TASK_COUNT items."""
+
+    def to_internal_value(self, data: object) -> tasks.OpenTask:
+        try:
+            return tasks.OpenTask(**vars(OpenTask.model_validate(data)))
+        except pydantic.ValidationError as error:
+            raise _convert_validation_error(error) from None
+
+
+@extend_schema_field({"type": "string", "format": "date-time"})
+class InstantField(serializers.Field[datetime, Any, str, Any]):
+    """An ISO 8601 timestamp. Input needs a UTC offset; output has JavaScript's format."""
+
+    def to_internal_value(self, data: object) -> datetime:
+        try:
+            return _INSTANT_ADAPTER.validate_python(data)
+        except pydantic.ValidationError as error:
+            raise _convert_validation_error(error) from None
+
+    def to_representation(self, value: datetime) -> str:
+        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+@extend_schema_field({"type": "string", "example": "Europe/Berlin"})
+class TimeZoneField(serializers.Field[ZoneInfo, Any, str, Any]):
+    def to_internal_value(self, data: object) -> ZoneInfo:
+        if not isinstance(data, str) or data not in _get_time_zone_names():
+            raise serializers.ValidationError("Expected an IANA time zone name.")
+        return ZoneInfo(data)
+
+
+class EnumField(serializers.ChoiceField):
+    """Labels each member with its name, which is how AI_ENUM_NAME_OVERRIDES identifies an enum."""
+
+    def __init__(self, enum_type: type[StrEnum], **kwargs: Any) -> None:
+        super().__init__([(member, member.name) for member in enum_type], **kwargs)
+
+
+class IndexListField(serializers.ListField):
+    child = serializers.IntegerField()
+
+
+@cache
+def _get_time_zone_names() -> set[str]:
+    return available_timezones()
+
+
+def _convert_validation_error(error: pydantic.ValidationError) -> serializers.ValidationError:
+    return serializers.ValidationError(
+        [": ".join([*map(str, item["loc"]), item["msg"]]) for item in error.errors()]
+    )

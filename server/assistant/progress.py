@@ -1,0 +1,58 @@
+"""Progress events for a pending request. They hold a stage and a count, never content."""
+
+import asyncio
+import logging
+from enum import StrEnum
+from uuid import UUID
+
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
+
+logger = logging.getLogger(__name__)
+
+PUBLISH_TIMEOUT_SECONDS = 0.5
+
+# The last property of TaskOutput. Quotes inside JSON strings are escaped, so only a key matches.
+_TASK_MARKER = '"subtaskTitles"'
+
+
+class Stage(StrEnum):
+    THINKING = "thinking"
+    WRITING = "writing"
+    CHECKING = "checking"
+
+
+def get_group_name(install_pk: UUID | None) -> str:
+    return f"progress.{install_pk}"
+
+
+class ProgressReporter:
+    """Publishes to the sockets of one install. Without a request_id it publishes nothing."""
+
+    def __init__(self, *, install_pk: UUID | None = None, request_id: UUID | None = None) -> None:
+        self._group_name = get_group_name(install_pk)
+        self._request_id = request_id
+        self._stage: Stage | None = None
+        self._task_count = 0
+
+    async def report_stage(self, stage: Stage) -> None:
+        await self._publish(stage, self._task_count)
+
+    async def report_content(self, content: str) -> None:
+        """Report the number of tasks in content, the JSON that the model has written so far."""
+        await self._publish(Stage.WRITING, content.count(_TASK_MARKER))
+
+    async def _publish(self, stage: Stage, task_count: int) -> None:
+        if self._request_id is None or (stage, task_count) == (self._stage, self._task_count):
+            return
+        self._stage, self._task_count = stage, task_count
+        event = {"requestId": str(self._request_id), "stage": stage.value, "taskCount": task_count}
+        try:
+            async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+                await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(
+                    self._group_name, {"type": "send.progress", "event": event}
+                )
+        except Exception:
+            # Progress is optional, so a channel layer outage must not fail or delay the request.
+            logger.warning("progress_publishing_failed", exc_info=True)
+            self._request_id = None

@@ -1,0 +1,1 @@
+"""Workload analysis as pure functions: no Django, no I/O, and `now` is a parameter."""

@@ -1,0 +1,123 @@
+"""The ranked "Do next" list."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+from enum import StrEnum
+
+from workload.days import HORIZON_DAY_COUNT, WEEK_DAY_COUNT, Day, find_busiest_overloaded_day
+from workload.tasks import (
+    MAX_WEIGHTED_SUBTASK_COUNT,
+    Board,
+    BoardTask,
+    Deadline,
+    OpenStatus,
+    Priority,
+    is_due_within,
+    is_overdue,
+)
+
+MAX_RECOMMENDATION_COUNT = 20
+MAX_UNBLOCK_COUNT = 3
+
+# Pairs of (last day offset, points), in ascending order of day offset.
+UPCOMING_POINTS = [(0, 90), (1, 70), (3, 50), (WEEK_DAY_COUNT, 30), (HORIZON_DAY_COUNT, 15)]
+OVERDUE_POINTS = 100
+# A task that has been overdue for weeks is evidently less urgent than today's deadlines.
+STALE_OVERDUE_POINTS = 55
+STALE_OVERDUE_DAY_COUNT = 14
+UNDATED_POINTS = 5
+PRIORITY_POINTS = {Priority.HIGH: 40, Priority.MEDIUM: 20, Priority.LOW: 0}
+STATUS_POINTS = {OpenStatus.IN_PROGRESS: 10, OpenStatus.TODO: 0, OpenStatus.BLOCKED: -25}
+BUSIEST_DAY_POINTS = 5
+
+
+class Action(StrEnum):
+    WORK = "work"
+    UNBLOCK = "unblock"
+
+
+class RecommendationReason(StrEnum):
+    OVERDUE = "overdue"
+    DUE_TODAY = "dueToday"
+    DUE_ON_BUSIEST_DAY = "dueOnBusiestDay"
+    DUE_SOON = "dueSoon"
+    IN_PROGRESS = "inProgress"
+    HIGH_PRIORITY = "highPriority"
+    DUE_LATER = "dueLater"
+    UNDATED = "undated"
+
+
+@dataclass(frozen=True, slots=True)
+class Recommendation:
+    task: BoardTask
+    action: Action
+    reason: RecommendationReason
+
+    @property
+    def due_day_offset(self) -> int | None:
+        return self.task.deadline.day_offset if self.task.deadline else None
+
+
+def rank_tasks(board: Board, days: Sequence[Day]) -> list[Recommendation]:
+    """Return the most urgent tasks first. A blocked task only ever gets Action.UNBLOCK."""
+    busiest_day = find_busiest_overloaded_day(days)
+    busiest_date = busiest_day.date if busiest_day else None
+
+    def get_sort_key(task: BoardTask) -> tuple[int, float]:
+        due_timestamp = task.deadline.local_due_at.timestamp() if task.deadline else math.inf
+        return -_compute_urgency(task, busiest_date), due_timestamp
+
+    recommendations: list[Recommendation] = []
+    unblock_count = 0
+    for task in sorted(board.tasks, key=get_sort_key):
+        is_blocked = task.status is OpenStatus.BLOCKED
+        unblock_count += is_blocked
+        if is_blocked and unblock_count > MAX_UNBLOCK_COUNT:
+            continue
+        action = Action.UNBLOCK if is_blocked else Action.WORK
+        recommendations.append(Recommendation(task, action, _select_reason(task, busiest_date)))
+        if len(recommendations) == MAX_RECOMMENDATION_COUNT:
+            break
+    return recommendations
+
+
+def _compute_urgency(task: BoardTask, busiest_date: date | None) -> int:
+    points = _compute_deadline_points(task.deadline)
+    points += PRIORITY_POINTS[task.priority] + STATUS_POINTS[task.status]
+    if is_due_within(task, WEEK_DAY_COUNT):
+        points += min(task.remaining_subtask_count, MAX_WEIGHTED_SUBTASK_COUNT)
+    if _is_due_on(task, busiest_date):
+        points += BUSIEST_DAY_POINTS
+    return points
+
+
+def _compute_deadline_points(deadline: Deadline | None) -> int:
+    if deadline is None:
+        return UNDATED_POINTS
+    if deadline.is_overdue:
+        is_stale = -deadline.day_offset > STALE_OVERDUE_DAY_COUNT
+        return STALE_OVERDUE_POINTS if is_stale else OVERDUE_POINTS
+    for last_day_offset, points in UPCOMING_POINTS:
+        if deadline.day_offset <= last_day_offset:
+            return points
+    return 0
+
+
+def _is_due_on(task: BoardTask, due_date: date | None) -> bool:
+    return task.deadline is not None and task.deadline.local_due_at.date() == due_date
+
+
+def _select_reason(task: BoardTask, busiest_date: date | None) -> RecommendationReason:
+    conditions = {
+        RecommendationReason.OVERDUE: is_overdue(task),
+        RecommendationReason.DUE_TODAY: is_due_within(task, 0),
+        RecommendationReason.DUE_ON_BUSIEST_DAY: _is_due_on(task, busiest_date),
+        RecommendationReason.DUE_SOON: is_due_within(task, WEEK_DAY_COUNT),
+        RecommendationReason.IN_PROGRESS: task.status is OpenStatus.IN_PROGRESS,
+        RecommendationReason.HIGH_PRIORITY: task.priority is Priority.HIGH,
+        RecommendationReason.DUE_LATER: task.deadline is not None,
+    }
+    matching_reasons = (reason for reason, is_met in conditions.items() if is_met)
+    return next(matching_reasons, RecommendationReason.UNDATED)
