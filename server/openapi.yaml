@@ -3,6 +3,90 @@ info:
   title: Lanewise API
   version: 1.0.0
 paths:
+  /ai/run:
+    post:
+      operationId: runAssistant
+      description: Propose tasks, plan a project or analyze the workload. Nothing
+        is stored.
+      parameters:
+      - in: header
+        name: X-Request-Id
+        schema:
+          type: string
+          format: uuid
+        description: Enables progress events on the /ai/progress WebSocket, as their
+          requestId.
+      tags:
+      - ai
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssistantRunRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantRunResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /ai/voice:
+    post:
+      operationId: answerVoiceRecording
+      description: Transcribe a recording and propose tasks or changes. The audio
+        is never stored.
+      parameters:
+      - in: header
+        name: X-Request-Id
+        schema:
+          type: string
+          format: uuid
+        description: Enables progress events on the /ai/progress WebSocket, as their
+          requestId.
+      tags:
+      - ai
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/VoiceRecordingRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/refresh:
     post:
       operationId: refreshTokens
@@ -217,6 +301,52 @@ components:
           minLength: 1
       required:
       - signedPayload
+    AssistantMode:
+      enum:
+      - create
+      - plan
+      - analyze
+      type: string
+    AssistantRunRequest:
+      type: object
+      properties:
+        tz:
+          type: string
+          example: Europe/Berlin
+          description: The device's IANA time zone.
+        now:
+          type: string
+          format: date-time
+          description: The device's current time, with a UTC offset.
+        mode:
+          $ref: '#/components/schemas/AssistantMode'
+        prompt:
+          type: string
+          description: The user's request. In analyze mode it is a question and may
+            be empty.
+          maxLength: 4000
+        openTasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenTaskRequest'
+          description: Required in analyze mode and rejected in the others. The report
+            refers to these tasks by array index.
+          maxItems: 2000
+      required:
+      - mode
+      - now
+      - prompt
+      - tz
+    AssistantRunResult:
+      oneOf:
+      - $ref: '#/components/schemas/TaskProposal'
+      - $ref: '#/components/schemas/WorkloadReport'
+      discriminator:
+        propertyName: mode
+        mapping:
+          create: '#/components/schemas/TaskProposal'
+          plan: '#/components/schemas/TaskProposal'
+          analyze: '#/components/schemas/WorkloadReport'
     CrashReportRequest:
       type: object
       properties:
@@ -339,14 +469,186 @@ components:
           type: string
       required:
       - status
+    LoadByPriority:
+      type: object
+      properties:
+        high:
+          type: number
+          format: double
+        medium:
+          type: number
+          format: double
+        low:
+          type: number
+          format: double
+      required:
+      - high
+      - low
+      - medium
     NullEnum:
       enum:
       - null
+    OpenStatus:
+      enum:
+      - todo
+      - in_progress
+      - blocked
+      title: OpenStatus
+      type: string
+    OpenTaskRequest:
+      additionalProperties: false
+      description: The summary of one open task. Any other property is rejected.
+      properties:
+        title:
+          maxLength: 200
+          minLength: 1
+          title: Title
+          type: string
+        status:
+          $ref: '#/components/schemas/OpenStatus'
+        priority:
+          $ref: '#/components/schemas/Priority'
+        dueAt:
+          format: date-time
+          nullable: true
+          title: Dueat
+          type: string
+        subtaskCount:
+          maximum: 1000000
+          minimum: 0
+          title: Subtaskcount
+          type: integer
+        doneSubtaskCount:
+          maximum: 1000000
+          minimum: 0
+          title: Donesubtaskcount
+          type: integer
+      required:
+      - title
+      - status
+      - priority
+      - dueAt
+      - subtaskCount
+      - doneSubtaskCount
+      title: OpenTask
+      type: object
     Plan:
       enum:
       - monthly
       - yearly
       type: string
+    Priority:
+      enum:
+      - high
+      - medium
+      - low
+      title: Priority
+      type: string
+    ProposalMode:
+      enum:
+      - create
+      - plan
+      type: string
+    ProposedChange:
+      type: object
+      description: A change to an existing task. A null field keeps the task's current
+        value.
+      properties:
+        taskQuery:
+          type: string
+          description: The words that name the task, such as "dentist"; matched on
+            the device.
+        status:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/TaskStatus'
+          - $ref: '#/components/schemas/NullEnum'
+        priority:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/TaskPriority'
+          - $ref: '#/components/schemas/NullEnum'
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+          description: A local date; null keeps the task's date.
+        dueTime:
+          type: string
+          pattern: ^[0-9]{2}:[0-9]{2}$
+          nullable: true
+          description: A local time as HH:MM; null keeps the task's time of day.
+        removesDueDate:
+          type: boolean
+          description: When true, dueDate and dueTime are null.
+      required:
+      - dueDate
+      - dueTime
+      - priority
+      - removesDueDate
+      - status
+      - taskQuery
+    ProposedPhase:
+      type: object
+      properties:
+        name:
+          type: string
+          description: Unique within the proposal.
+        startDate:
+          type: string
+          format: date
+          description: A local date.
+        endDate:
+          type: string
+          format: date
+          description: The local date of the phase's last due task.
+      required:
+      - endDate
+      - name
+      - startDate
+    ProposedTask:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 5000
+        priority:
+          $ref: '#/components/schemas/TaskPriority'
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        tagNames:
+          type: array
+          items:
+            type: string
+            maxLength: 30
+        subtaskTitles:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+        phase:
+          type: string
+          nullable: true
+          description: The name of one of `phases`; null outside plan mode.
+        dependsOn:
+          type: array
+          items:
+            type: integer
+          description: Indexes into `tasks`. May contain cycles, which the app breaks.
+      required:
+      - dependsOn
+      - description
+      - dueAt
+      - phase
+      - priority
+      - subtaskTitles
+      - tagNames
+      - title
     PubSubMessageRequest:
       type: object
       properties:
@@ -370,6 +672,22 @@ components:
       required:
       - receipt
       - store
+    RecommendationAction:
+      enum:
+      - work
+      - unblock
+      type: string
+    RecommendationReason:
+      enum:
+      - overdue
+      - dueToday
+      - dueOnBusiestDay
+      - dueSoon
+      - inProgress
+      - highPriority
+      - dueLater
+      - undated
+      type: string
     RegistrationRequest:
       type: object
       properties:
@@ -380,6 +698,16 @@ components:
           pattern: ^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$
       required:
       - installId
+    ReportMode:
+      enum:
+      - analyze
+      type: string
+    RiskLevel:
+      enum:
+      - low
+      - medium
+      - high
+      type: string
     StackFrameRequest:
       type: object
       properties:
@@ -411,6 +739,43 @@ components:
       - apple
       - google
       type: string
+    TaskPriority:
+      enum:
+      - high
+      - medium
+      - low
+      type: string
+    TaskProposal:
+      type: object
+      description: The result of create and plan mode.
+      properties:
+        mode:
+          $ref: '#/components/schemas/ProposalMode'
+        title:
+          type: string
+          maxLength: 200
+        phases:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedPhase'
+          description: In order; empty in create mode.
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedTask'
+          description: Empty when the prompt describes nothing to do.
+      required:
+      - mode
+      - phases
+      - tasks
+      - title
+    TaskStatus:
+      enum:
+      - todo
+      - in_progress
+      - blocked
+      - done
+      type: string
     TokenPair:
       type: object
       properties:
@@ -430,6 +795,253 @@ components:
           maxLength: 1000
       required:
       - refresh
+    VoiceIntent:
+      enum:
+      - create
+      - change
+      - analyze
+      - none
+      - silence
+      type: string
+    VoiceRecordingRequest:
+      type: object
+      properties:
+        tz:
+          type: string
+          example: Europe/Berlin
+          description: The device's IANA time zone.
+        now:
+          type: string
+          format: date-time
+          description: The device's current time, with a UTC offset.
+        audio:
+          type: string
+          format: binary
+          description: M4A, WAV, WebM or Ogg; at most 60 seconds and 2097152 bytes.
+      required:
+      - audio
+      - now
+      - tz
+    VoiceResult:
+      type: object
+      properties:
+        transcript:
+          type: string
+          description: Empty for silence.
+        reply:
+          type: string
+        intent:
+          allOf:
+          - $ref: '#/components/schemas/VoiceIntent'
+          description: 'create: `tasks` is not empty, and `changes` may have entries
+            too. change: only `changes` has entries. analyze: follow with /ai/run
+            in analyze mode, with the transcript as the prompt. none: only the reply
+            applies. silence: no speech was heard.'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedTask'
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedChange'
+      required:
+      - changes
+      - intent
+      - reply
+      - tasks
+      - transcript
+    WorkloadDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: A local date.
+        load:
+          type: number
+          format: double
+          description: In the unit of fullDayLoad.
+        loadByPriority:
+          $ref: '#/components/schemas/LoadByPriority'
+        taskIndexes:
+          type: array
+          items:
+            type: integer
+      required:
+      - date
+      - load
+      - loadByPriority
+      - taskIndexes
+    WorkloadInsight:
+      type: object
+      properties:
+        text:
+          type: string
+        taskIndexes:
+          type: array
+          items:
+            type: integer
+          description: The tasks that text names.
+      required:
+      - taskIndexes
+      - text
+    WorkloadMove:
+      type: object
+      properties:
+        taskIndex:
+          type: integer
+        fromDueAt:
+          type: string
+          format: date-time
+        toDueAt:
+          type: string
+          format: date-time
+          description: A later day, at the same local time.
+      required:
+      - fromDueAt
+      - taskIndex
+      - toDueAt
+    WorkloadReason:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/WorkloadReasonKind'
+        points:
+          type: number
+          format: double
+          description: This reason's contribution to the risk level.
+        taskIndexes:
+          type: array
+          items:
+            type: integer
+          description: Never empty.
+        highPriorityCount:
+          type: integer
+          description: How many of the tasks are High.
+        load:
+          type: number
+          format: double
+          description: The tasks' total load, in the unit of fullDayLoad.
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: 'Local dates, ascending. overloadedDays: each day above fullDayLoad.
+            heavyWeek: the next 7 days. deadlineCluster: one day or two consecutive
+            days. noBreak: each day of the run. overdue: the oldest due date. highPriorityDueSoon:
+            the due dates. workInProgress and blocked: empty.'
+        oldestOverdueDayCount:
+          type: integer
+          nullable: true
+          description: 'For overdue: calendar days since the oldest due date (0 is
+            today). Else null.'
+      required:
+      - dates
+      - highPriorityCount
+      - kind
+      - load
+      - oldestOverdueDayCount
+      - points
+      - taskIndexes
+    WorkloadReasonKind:
+      enum:
+      - overloadedDays
+      - heavyWeek
+      - deadlineCluster
+      - noBreak
+      - overdue
+      - highPriorityDueSoon
+      - workInProgress
+      - blocked
+      type: string
+    WorkloadRecommendation:
+      type: object
+      properties:
+        taskIndex:
+          type: integer
+        action:
+          allOf:
+          - $ref: '#/components/schemas/RecommendationAction'
+          description: unblock for a blocked task, work for any other.
+        reason:
+          allOf:
+          - $ref: '#/components/schemas/RecommendationReason'
+          description: dueSoon means within 7 days.
+        dueDayOffset:
+          type: integer
+          nullable: true
+          description: 'Calendar days until the due date: 0 is today, -1 is yesterday.'
+        remainingSubtaskCount:
+          type: integer
+      required:
+      - action
+      - dueDayOffset
+      - reason
+      - remainingSubtaskCount
+      - taskIndex
+    WorkloadReport:
+      type: object
+      description: The result of analyze mode. Every task index refers to the request's
+        `openTasks`.
+      properties:
+        mode:
+          $ref: '#/components/schemas/ReportMode'
+        level:
+          $ref: '#/components/schemas/RiskLevel'
+        gaugePosition:
+          type: number
+          format: double
+          description: From 0 to 1; low, medium and high each occupy one third.
+        summary:
+          type: string
+          description: Written by the model.
+        insights:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkloadInsight'
+          description: Written by the model.
+        fullDayLoad:
+          type: number
+          format: double
+          description: A day with a greater load is overloaded.
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkloadDay'
+          description: 14, from today.
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkloadReason'
+          description: Most points first; empty on a calm board.
+        doNext:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkloadRecommendation'
+          description: At most 20, most urgent first.
+        moves:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkloadMove'
+          description: At most 5.
+        levelAfterMoves:
+          allOf:
+          - $ref: '#/components/schemas/RiskLevel'
+          description: The level once every move is applied.
+      required:
+      - days
+      - doNext
+      - fullDayLoad
+      - gaugePosition
+      - insights
+      - level
+      - levelAfterMoves
+      - mode
+      - moves
+      - reasons
+      - summary
   securitySchemes:
     jwtAuth:
       type: http

@@ -1,6 +1,6 @@
 import { MAX_TAG_NAME_LENGTH } from '../../src/constants/limits';
 import type { Priority } from '../../src/domain/task';
-import { extractDue, formatTitle, splitClauses } from './phrases';
+import { extractDue, formatTitle, splitClauses, trimPunctuation } from './phrases';
 import type { CreateOutput, RequestInput, TaskOutput } from './protocol';
 
 export const MAX_TASK_COUNT = 50;
@@ -29,12 +29,8 @@ export function answerCreate({ request, localNow }: RequestInput): CreateOutput 
 /** Reads a clause such as "buy groceries tomorrow #home: milk, eggs and bread". */
 export function parseTask(clause: string, localNow: string): TaskOutput | null {
   const { remainder, ...due } = extractDue(clause, localNow);
-  const [heading = '', ...listParts] = remainder
-    .replace(HASHTAG, '')
-    .replace(HIGH_PRIORITY, '')
-    .replace(LOW_PRIORITY, '')
-    .replace(INTRODUCTION, '')
-    .split(': ');
+  const text = remainder.replace(HASHTAG, '').replace(HIGH_PRIORITY, '').replace(LOW_PRIORITY, '');
+  const [heading = '', ...listParts] = trimPunctuation(text).replace(INTRODUCTION, '').split(': ');
   const title = formatTitle(heading);
   if (title === '') return null;
   return {

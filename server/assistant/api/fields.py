@@ -75,6 +75,12 @@ class TimeZoneField(serializers.Field[ZoneInfo, Any, str, Any]):
         return ZoneInfo(data)
 
 
+@extend_schema_field({"type": "string", "pattern": "^[0-9]{2}:[0-9]{2}$"})
+class LocalTimeField(serializers.TimeField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(format="%H:%M", **kwargs)
+
+
 class EnumField(serializers.ChoiceField):
     """Labels each member with its name, which is how AI_ENUM_NAME_OVERRIDES identifies an enum."""
 

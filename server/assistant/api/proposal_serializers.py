@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from assistant.api.fields import EnumField, IndexListField, InstantField
+from assistant.api.fields import EnumField, IndexListField, InstantField, LocalTimeField
 from assistant.limits import MAX_DESCRIPTION_LENGTH, MAX_TAG_NAME_LENGTH, MAX_TITLE_LENGTH
 from assistant.types import (
     Mode,
@@ -68,9 +68,8 @@ class ProposedChangeSerializer(serializers.Serializer[ProposedChange]):
     dueDate = serializers.DateField(
         source="due_date", allow_null=True, help_text="A local date; null keeps the task's date."
     )
-    dueTime = serializers.TimeField(
+    dueTime = LocalTimeField(
         source="due_time",
-        format="%H:%M",
         allow_null=True,
         help_text="A local time as HH:MM; null keeps the task's time of day.",
     )
