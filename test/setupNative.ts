@@ -11,3 +11,10 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 setUpTests();
+
+// @gorhom/bottom-sheet logs these on every mount under Jest, which has no native views.
+const BOTTOM_SHEET_WARNINGS = /Dependencies should only be used on the web|scrollable node handle/;
+const logWarning = console.warn;
+console.warn = (...messages) => {
+  if (!BOTTOM_SHEET_WARNINGS.test(String(messages[0]))) logWarning(...messages);
+};

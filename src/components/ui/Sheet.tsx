@@ -1,5 +1,5 @@
 import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,7 +44,7 @@ function SheetModal({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
-  const hasSettledRef = useRef(false);
+  const [hasSettled, setHasSettled] = useState(false);
 
   // The modal keeps its callbacks through the closing animation, so they read props from a ref.
   const latestRef = useRef({ isOpen, isGuarded, isDismissible, onClose });
@@ -61,26 +61,18 @@ function SheetModal({
   }, []);
   const overlayId = useOverlay(isOpen, requestClose);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const modal = modalRef.current;
     if (!isOpen || !modal) return;
     Keyboard.dismiss();
     modal.present();
-    return () => {
-      modal.dismiss();
-      // Before it settles, a modal may have no layout to animate from. A second call unmounts it.
-      if (!hasSettledRef.current) modal.dismiss();
-    };
+    return () => modal.dismiss();
   }, [isOpen]);
 
   function handleAnimate(_fromIndex: number, toIndex: number): void {
-    const latest = latestRef.current;
-    if (toIndex === -1 && latest.isOpen) {
-      if (latest.isGuarded) modalRef.current?.expand();
-      requestClose();
-    } else if (toIndex !== -1 && !latest.isOpen) {
-      modalRef.current?.dismiss();
-    }
+    if (toIndex !== -1 || !latestRef.current.isOpen) return;
+    if (latestRef.current.isGuarded) modalRef.current?.expand();
+    requestClose();
   }
 
   /** Covers a drag to the very bottom, which closes the modal with no animation. */
@@ -94,6 +86,9 @@ function SheetModal({
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
     [requestClose],
   );
+
+  // Before it settles, a modal may have no layout to animate from, so it is removed at once.
+  if (!isOpen && !hasSettled) return null;
 
   return (
     <BottomSheetModal
@@ -114,9 +109,7 @@ function SheetModal({
       handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - SIZES.maxContentWidth) / 2) }}
       onAnimate={handleAnimate}
-      onChange={() => {
-        hasSettledRef.current = true;
-      }}
+      onChange={() => setHasSettled(true)}
       onDismiss={handleDismiss}
     >
       <SheetContent

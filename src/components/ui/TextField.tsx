@@ -28,10 +28,7 @@ export interface TextFieldProps extends TextInputProps, FieldMessageProps {
   containerStyle?: StyleProp<ViewStyle>;
 }
 
-/**
- * A labelled, framed input with its error and counter. `characterCount` defaults to the number of
- * code points in `value`; pass it when validation counts another way.
- */
+/** A labelled, framed input with its error and counter. `characterCount` defaults to `value`'s. */
 export function TextField({
   error,
   hint,
@@ -77,7 +74,7 @@ export function TextField({
         error={error}
         hint={hint}
         characterLimit={characterLimit}
-        characterCount={characterCount ?? [...(inputProps.value ?? '')].length}
+        characterCount={characterCount ?? inputProps.value?.length}
       />
     </View>
   );
