@@ -1,5 +1,9 @@
+import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+
+import { resetAppStateMock } from './appState';
 
 jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings');
 jest.mock(
@@ -18,3 +22,5 @@ const logWarning = console.warn;
 console.warn = (...messages) => {
   if (!BOTTOM_SHEET_WARNINGS.test(String(messages[0]))) logWarning(...messages);
 };
+configure({ asyncUtilTimeout: 10_000 });
+beforeEach(resetAppStateMock);

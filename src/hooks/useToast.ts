@@ -1,0 +1,28 @@
+import type { ToastData } from '@/components/ui';
+import { toastActions } from '@/store/slices/toastSlice';
+import { undoCommit } from '@/store/thunks/undo';
+
+import { useOpenTask } from './useOpenTask';
+import { useAppDispatch, useAppSelector, useRunThunk } from './useStore';
+
+interface ToastModel {
+  toast: ToastData<string> | null;
+  dismissToast: (id: string) => void;
+}
+
+export function useToast(): ToastModel {
+  const state = useAppSelector(({ toast }) => toast);
+  const dispatch = useAppDispatch();
+  const runThunk = useRunThunk();
+  const openTask = useOpenTask();
+
+  const dismissToast = (id: string): void => void dispatch(toastActions.dismissToast(id));
+  if (!state) return { toast: null, dismissToast };
+
+  const { id, message, tone, undo, viewTaskId } = state;
+  const actions = [
+    ...(viewTaskId ? [{ label: 'View', onPress: () => openTask(viewTaskId) }] : []),
+    ...(undo ? [{ label: 'Undo', onPress: () => void runThunk(undoCommit(undo)) }] : []),
+  ];
+  return { toast: { id, message, tone, actions }, dismissToast };
+}

@@ -1,0 +1,6 @@
+export type AssistantRouteParams = {
+  Paywall: undefined;
+  PlanReview: { plan: unknown };
+  WorkloadReport: { question: string };
+  Voice: undefined;
+};

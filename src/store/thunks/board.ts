@@ -1,0 +1,86 @@
+import { DONE_PAGE_SIZE } from '@/constants/limits';
+import type { Session } from '@/db/database';
+import { findBoard } from '@/db/repositories/board';
+import { getColumnTaskIds, renumberTasks } from '@/db/repositories/columnOrder';
+import { findLabels } from '@/db/repositories/labels';
+import { countDoneTasks, findDoneTasks } from '@/db/repositories/taskQueries';
+import { hasUnloadedDoneTasks } from '@/domain/board';
+import type { BoardFilter } from '@/domain/boardFilter';
+import type { TaskStatus } from '@/domain/task';
+
+import { dataCommitted } from '../actions';
+import { boardActions } from '../slices/boardSlice';
+import { labelsActions } from '../slices/labelsSlice';
+import { toastActions } from '../slices/toastSlice';
+import type { AppThunk } from '../store';
+import { reconcileReminders } from './reminders';
+
+/** Rereads the labels and the board through `session`. Deleted tags leave the filter. */
+export const reloadBoard =
+  (session: Session): AppThunk =>
+  async (dispatch, getState) => {
+    const { filter, columns } = getState().board;
+    const labels = await findLabels(session);
+    const tagIds = filter.tagIds.filter((tagId) => labels.tags.some((tag) => tag.id === tagId));
+    const doneLimit = Math.max(columns.done.length, DONE_PAGE_SIZE);
+    const board = await findBoard(session, { ...filter, tagIds }, doneLimit);
+    dispatch(labelsActions.setLabels(labels));
+    dispatch(boardActions.setBoard(board));
+  };
+
+/** Commits `write` in one transaction and rereads the board. For bulk and label changes. */
+export const commitAndReload =
+  <Result>(write: (session: Session) => Promise<Result>): AppThunk<Promise<Result>> =>
+  (dispatch, _getState, { database }) =>
+    database.runExclusive(async (session, transact) => {
+      const result = await transact(() => write(session));
+      dispatch(dataCommitted());
+      void dispatch(reconcileReminders());
+      await dispatch(reloadBoard(session));
+      return result;
+    });
+
+export const appendDonePage =
+  (session: Session): AppThunk =>
+  async (dispatch, getState) => {
+    const { board } = getState();
+    if (!hasUnloadedDoneTasks(board)) return;
+    const { columns, filter } = board;
+    const page = await findDoneTasks(session, filter, DONE_PAGE_SIZE, columns.done.at(-1));
+    const done = columns.done.concat(page);
+    dispatch(boardActions.setBoard({ ...board, columns: { ...columns, done } }));
+  };
+
+export const loadNextDonePage =
+  (): AppThunk =>
+  (dispatch, _getState, { database }) =>
+    database.runExclusive((session) => dispatch(appendDonePage(session)));
+
+/** Takes a function, so that quick successive taps each build on the previous filter. */
+export const updateFilter =
+  (getNextFilter: (filter: BoardFilter) => BoardFilter): AppThunk =>
+  (dispatch, getState, { database }) =>
+    database.runExclusive(async (session) => {
+      const { board } = getState();
+      const filter = getNextFilter(board.filter);
+      const done = await findDoneTasks(session, filter, DONE_PAGE_SIZE);
+      const doneMatchCount = await countDoneTasks(session, filter);
+      const columns = { ...board.columns, done };
+      dispatch(boardActions.setBoard({ ...board, columns, filter, doneMatchCount }));
+    });
+
+const SORT_MESSAGES = { dueDate: 'Sorted by due date', priority: 'Sorted by priority' };
+
+/** Sorts a whole column once, hidden tasks included. */
+export const sortColumn =
+  (status: TaskStatus, order: keyof typeof SORT_MESSAGES): AppThunk =>
+  async (dispatch, getState) => {
+    const undo = await dispatch(
+      commitAndReload(async (session) => {
+        const taskIds = await getColumnTaskIds(session, status, 'manual');
+        await renumberTasks(session, await getColumnTaskIds(session, status, order));
+        return { kind: 'columnOrder', taskIds, revision: getState().revision + 1 } as const;
+      }),
+    );
+    dispatch(toastActions.showToast({ message: SORT_MESSAGES[order], tone: 'info', undo }));
+  };
