@@ -13,13 +13,14 @@ const PRODUCT_IDS: Record<SubscriptionPlan, string> = {
   yearly: 'lanewise.premium.yearly',
 };
 
-function toReceipt(purchase: Iap.Purchase): Receipt | null {
+async function readReceipt(purchase: Iap.Purchase): Promise<Receipt | null> {
   const isPremium = Object.values(PRODUCT_IDS).includes(purchase.productId);
   if (!isPremium || purchase.purchaseState !== 'purchased' || !purchase.purchaseToken) return null;
-  return {
-    store: purchase.store === 'apple' ? 'apple' : 'google',
-    receipt: purchase.purchaseToken,
-  };
+  if (purchase.store !== 'apple') return { store: 'google', receipt: purchase.purchaseToken };
+  // On iOS, purchaseToken falls back to a bare transaction id, which proves nothing.
+  const isJws = purchase.purchaseToken.includes('.');
+  const jws = isJws ? purchase.purchaseToken : await Iap.getTransactionJwsIOS(purchase.productId);
+  return jws ? { store: 'apple', receipt: jws } : null;
 }
 
 function toFailedResult(error: unknown): PurchaseResult {
@@ -104,8 +105,8 @@ export function createExpoBilling(): Billing {
   }
 
   /** Retains `purchase`, which `finishTransaction` requires, and returns its receipt. */
-  function registerPurchase(purchase: Iap.Purchase): Receipt | null {
-    const receipt = toReceipt(purchase);
+  async function registerPurchase(purchase: Iap.Purchase): Promise<Receipt | null> {
+    const receipt = await readReceipt(purchase);
     if (receipt) purchasesByReceipt.set(receipt.receipt, purchase);
     return receipt;
   }
@@ -114,7 +115,8 @@ export function createExpoBilling(): Billing {
     await connectToStore();
     const purchases = await Iap.getAvailablePurchases();
     const newestFirst = [...purchases].sort((a, b) => b.transactionDate - a.transactionDate);
-    return newestFirst.map(registerPurchase).find((receipt) => receipt !== null) ?? null;
+    const receipts = await Promise.all(newestFirst.map(registerPurchase));
+    return receipts.find((receipt) => receipt !== null) ?? null;
   }
 
   async function purchase(
@@ -139,7 +141,7 @@ export function createExpoBilling(): Billing {
         requestSubscription(product, withTrial).catch(reject);
       });
       if (storePurchase.purchaseState === 'pending') return { status: 'pending' };
-      const receipt = registerPurchase(storePurchase);
+      const receipt = await registerPurchase(storePurchase);
       return receipt ? { status: 'purchased', receipt } : { status: 'failed' };
     } catch (error) {
       return toFailedResult(error);
@@ -177,8 +179,12 @@ export function createExpoBilling(): Billing {
 
     addReceiptListener(listener) {
       const subscription = Iap.purchaseUpdatedListener((storePurchase) => {
-        const receipt = registerPurchase(storePurchase);
-        if (receipt && !isPurchasing) listener(receipt);
+        if (isPurchasing) return;
+        registerPurchase(storePurchase).then(
+          (receipt) => receipt && listener(receipt),
+          // The purchase stays unfinished, so the next launch reads it again.
+          (error: unknown) => console.warn('Reading the receipt failed.', error),
+        );
       });
       return () => subscription.remove();
     },

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { ENTITLEMENT_STATUSES } from '@/domain/entitlement';
+import { SUBSCRIPTION_PLANS } from '@/domain/subscriptionProducts';
+import { timestampSchema } from '@/domain/taskDraft';
+
+import type { components } from './schema.generated';
+
+export type ServerSchemas = components['schemas'];
+
+export const tokenPairSchema = z.object({
+  access: z.string(),
+  refresh: z.string(),
+}) satisfies z.ZodType<ServerSchemas['TokenPair']>;
+
+export const verifiedEntitlementSchema = z.object({
+  status: z.enum(ENTITLEMENT_STATUSES),
+  plan: z.enum(SUBSCRIPTION_PLANS).nullable(),
+  trialEndsAt: timestampSchema.nullable(),
+  periodEndsAt: timestampSchema.nullable(),
+  hasUsedTrial: z.boolean(),
+}) satisfies z.ZodType<ServerSchemas['Entitlement']>;
+
+export type TokenPair = z.infer<typeof tokenPairSchema>;
+export type VerifiedEntitlement = z.infer<typeof verifiedEntitlementSchema>;
