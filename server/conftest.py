@@ -9,6 +9,7 @@ from billing.stores.base import create_verifier
 from core.rate_limits import get_rate_limit_storage
 from identity.models import Install
 from identity.services import issue_tokens
+from tests.store_mocks import AppStoreMock, PlayStoreMock
 
 
 @pytest.fixture(autouse=True)
@@ -55,3 +56,13 @@ def free_client(access_token):
 @pytest.fixture
 def premium_client(free_client, subscription):
     return free_client
+
+
+@pytest.fixture
+def app_store(httpserver, settings):
+    return AppStoreMock(httpserver, settings)
+
+
+@pytest.fixture
+def play_store(httpserver, settings):
+    return PlayStoreMock(httpserver, settings)

@@ -22,7 +22,7 @@ CELERY_TASK_ALWAYS_EAGER = True
 STORAGES = {"default": {"BACKEND": "django.core.files.storage.InMemoryStorage"}}
 OPERATOR_EMAIL = "operator@example.com"
 
-# billing/tests/store_fixtures.py replaces these with local mocks.
+# The app_store and play_store fixtures point these at local mocks.
 APPLE_APP_ID = 1234567890
 APPLE_ISSUER_ID = "test-issuer"
 APPLE_KEY_ID = "test-key-id"
