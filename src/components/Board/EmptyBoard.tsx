@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { EmptyState, Icon, PressableScale, StatusIcon, Text } from '@/components/ui';
+import { BOTTOM_CONTROLS_HEIGHT } from '@/constants/layout';
+import { STATUS_LABELS, TASK_STATUSES, type TaskStatus } from '@/domain/task';
+import { createStyleHook } from '@/theme';
+
+/** The first launch: all four columns at a glance, each with its add button. */
+export function EmptyBoard({ onAddTask }: { onAddTask: (status: TaskStatus) => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.columns}>
+        {TASK_STATUSES.map((status) => (
+          <PressableScale
+            key={status}
+            testID={`column-${status}`}
+            aria-label={`Add task to ${STATUS_LABELS[status]}`}
+            onPress={() => onAddTask(status)}
+            style={styles.column}
+          >
+            <StatusIcon status={status} size={20} />
+            <Text
+              variant="micro"
+              weight="bold"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
+            >
+              {STATUS_LABELS[status]}
+            </Text>
+            <View style={styles.slot}>
+              <Icon name="add" size={22} color="primary" />
+            </View>
+          </PressableScale>
+        ))}
+      </View>
+      <EmptyState
+        illustration="tasks"
+        title="No tasks yet — tap + to add one."
+        message="No account needed. Works offline."
+      />
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
+  content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: BOTTOM_CONTROLS_HEIGHT },
+  columns: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.lg },
+  column: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: spacing.lg,
+    paddingBottom: 64,
+    borderRadius: radius.panel,
+    backgroundColor: colors.column,
+  },
+  slot: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: 56,
+    marginTop: spacing.xs,
+    marginHorizontal: 6,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.track,
+  },
+}));

@@ -1,0 +1,47 @@
+import { PRIORITY_LABELS } from '@/components/ui';
+import { createDueClassifier, type DueFilter } from '@/domain/boardFilter';
+import type { DateFormatter } from '@/domain/dateFormat';
+import type { Tag } from '@/domain/tag';
+import { countDoneSubtasks, type Task } from '@/domain/task';
+
+/** Everything that a card shows. */
+export interface CardContent {
+  task: Task;
+  tags: Tag[];
+  openDependencyCount: number;
+}
+
+export interface CardDueDate {
+  text: string;
+  state: DueFilter | null;
+}
+
+export function getCardDueDate(
+  task: Task,
+  now: Date,
+  dateFormatter: DateFormatter,
+): CardDueDate | null {
+  if (task.dueAt === null) return null;
+  return {
+    text: dateFormatter.formatDueDate(task.dueAt, now),
+    state: createDueClassifier(now)(task),
+  };
+}
+
+/** Returns what a screen reader says after a card's title. */
+export function getCardDescription(
+  { task, tags, openDependencyCount }: CardContent,
+  dueDate: CardDueDate | null,
+): string {
+  return [
+    `${PRIORITY_LABELS[task.priority]} priority`,
+    dueDate && `${dueDate.state === 'overdue' ? 'Overdue' : 'Due'}: ${dueDate.text}`,
+    task.repeatFrequency && `Repeats ${task.repeatFrequency}`,
+    openDependencyCount > 0 && `Waits on ${openDependencyCount}`,
+    task.subtasks.length > 0 &&
+      `${countDoneSubtasks(task)} of ${task.subtasks.length} subtasks done`,
+    tags.length > 0 && `Tags: ${tags.map((tag) => tag.name).join(', ')}`,
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
