@@ -45,11 +45,11 @@ class Factor:
 
 FACTORS = {
     ReasonKind.OVERLOADED_DAYS: Factor(allowance=0, points_per_unit=3, max_points=60),
-    ReasonKind.HEAVY_WEEK: Factor(allowance=4 * FULL_DAY_LOAD, points_per_unit=1, max_points=24),
+    ReasonKind.HEAVY_WEEK: Factor(allowance=4 * FULL_DAY_LOAD, points_per_unit=1.5, max_points=24),
     ReasonKind.DEADLINE_CLUSTER: Factor(allowance=5, points_per_unit=1.5, max_points=12),
     ReasonKind.NO_BREAK: Factor(allowance=5, points_per_unit=4, max_points=32),
     ReasonKind.OVERDUE: Factor(allowance=0, points_per_unit=2, max_points=60),
-    ReasonKind.HIGH_PRIORITY_DUE_SOON: Factor(allowance=2, points_per_unit=3, max_points=24),
+    ReasonKind.HIGH_PRIORITY_DUE_SOON: Factor(allowance=2, points_per_unit=5, max_points=30),
     ReasonKind.WORK_IN_PROGRESS: Factor(allowance=3, points_per_unit=2, max_points=14),
     ReasonKind.BLOCKED: Factor(allowance=0, points_per_unit=1.5, max_points=30),
 }
