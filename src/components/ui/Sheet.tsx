@@ -22,7 +22,7 @@ export interface SheetProps extends SheetContentProps {
 
 /**
  * A bottom sheet that is as tall as its content and scrolls beyond that. Sheets stack. The content
- * mounts anew on each opening and renders outside the navigator, so it cannot use navigation hooks.
+ * mounts anew on each opening and renders outside its screen, so it cannot use that screen's contexts.
  */
 export function Sheet(props: SheetProps): ReactNode {
   const [history, setHistory] = useState({ wasOpen: false, openCount: 0 });

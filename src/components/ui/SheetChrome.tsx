@@ -1,7 +1,7 @@
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { createStyleHook } from '@/theme';
 
@@ -15,7 +15,10 @@ export function SheetBackdrop({
   style,
   onPress,
 }: BottomSheetBackdropProps & { onPress: () => void }): ReactNode {
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
+  // Opaque a little early: a sheet can rest just under index 0, and a translucent parent disables blur.
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, -0.1], [0, 1], 'clamp'),
+  }));
   return (
     <Animated.View style={[style, fadeStyle]}>
       <Backdrop onPress={onPress} />

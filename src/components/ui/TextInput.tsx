@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, use, type ComponentType, type ReactNode, type Ref } from 'react';
+import { createContext, use, useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputInstance,
@@ -31,9 +31,7 @@ export function TextInput({
 }: TextInputProps): ReactNode {
   const { colors, fonts, scheme, sizes, typography } = useTheme();
   const { fontFamily, fontSize, lineHeight } = typography[variant];
-  const Input = (
-    use(IsInsideSheetContext) ? BottomSheetTextInput : NativeTextInput
-  ) as ComponentType<InputProps>;
+  const Input = use(IsInsideSheetContext) ? SheetTextInput : NativeTextInput;
 
   return (
     <Input
@@ -55,6 +53,29 @@ export function TextInput({
         props.multiline && { lineHeight, textAlignVertical: 'top' },
         style,
       ]}
+    />
+  );
+}
+
+// The library types its ref with Gesture Handler's wrapper of the same native input.
+const KeyboardTrackingInput = BottomSheetTextInput as ComponentType<InputProps>;
+
+/**
+ * A sheet's content gets new props one render late, through a portal. In that render a controlled
+ * input would revert the keystroke and move the caret, so it shows the typed text until then.
+ */
+function SheetTextInput({ value, onChangeText, ...props }: InputProps): ReactNode {
+  const [mirror, setMirror] = useState({ value, text: value });
+  if (mirror.value !== value) setMirror({ value, text: value });
+
+  return (
+    <KeyboardTrackingInput
+      {...props}
+      value={value === undefined ? undefined : mirror.text}
+      onChangeText={(text) => {
+        setMirror({ value, text });
+        onChangeText?.(text);
+      }}
     />
   );
 }
