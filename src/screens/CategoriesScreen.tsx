@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { LabelsScreen } from './settings/LabelsScreen';
+
 export function CategoriesScreen(): ReactNode {
-  return null;
+  return <LabelsScreen kind="category" />;
 }
