@@ -32,7 +32,9 @@ export interface RenderedApp extends TestStore {
 function HandleProbe({ onReady }: { onReady: (handles: AppHandles) => void }) {
   const store = useAppStore();
   const navigation = use(NavigationContainerRefContext) as Navigation;
-  useEffect(() => onReady({ store, navigation }), [onReady, store, navigation]);
+  useEffect(() => {
+    onReady({ store, navigation });
+  }, [onReady, store, navigation]);
   return null;
 }
 
