@@ -20,7 +20,7 @@ export interface BackendOptions {
 }
 
 export interface Backend {
-  serverPid: number | undefined;
+  serverPid: number;
   databaseUrl: string;
   stop: () => Promise<void>;
 }
@@ -68,7 +68,8 @@ export async function startBackend({
     await stop();
     throw error;
   }
-  return { serverPid: server.pid, databaseUrl, stop };
+  // A process that has answered a request has a pid.
+  return { serverPid: server.pid!, databaseUrl, stop };
 }
 
 function getDatabaseUrl(databaseName: string | undefined): string {
