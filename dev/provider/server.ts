@@ -95,9 +95,7 @@ async function streamCompletion(
 async function transcribeUpload(request: IncomingMessage): Promise<string> {
   const headers = { 'Content-Type': request.headers['content-type'] ?? '' };
   const body = new Response(new Uint8Array(await buffer(request)), { headers });
-  const { file } = z
-    .object({ file: z.instanceof(Blob) })
-    .parse(Object.fromEntries(await body.formData()));
+  const file = z.instanceof(Blob).parse((await body.formData()).getAll('file')[0]);
   return readSpeechPhrase(new Uint8Array(await file.arrayBuffer())) ?? FALLBACK_TRANSCRIPT;
 }
 

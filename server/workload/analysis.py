@@ -31,13 +31,17 @@ def analyze_workload(
     days = build_days(board)
     reasons = find_reasons(board, days)
     moves = propose_moves(days)
-    moved_board = apply_moves(board, moves)
+    risk = assess_risk(reasons)
     return Analysis(
         board=board,
         days=days,
         reasons=reasons,
-        risk=assess_risk(reasons),
+        risk=risk,
         recommendations=rank_tasks(board, days),
         moves=moves,
-        risk_after_moves=assess_risk(find_reasons(moved_board, build_days(moved_board))),
+        risk_after_moves=_assess_board(apply_moves(board, moves)) if moves else risk,
     )
+
+
+def _assess_board(board: Board) -> Risk:
+    return assess_risk(find_reasons(board, build_days(board)))

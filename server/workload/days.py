@@ -23,10 +23,10 @@ class Day:
 
     @property
     def load_by_priority(self) -> dict[Priority, float]:
-        return {
-            priority: sum_load(task for task in self.tasks if task.priority is priority)
-            for priority in Priority
-        }
+        loads = dict.fromkeys(Priority, 0.0)
+        for task in self.tasks:
+            loads[task.priority] += task.load
+        return loads
 
     @property
     def task_indexes(self) -> list[int]:
@@ -45,6 +45,6 @@ def build_days(board: Board) -> list[Day]:
     ]
 
 
-def find_busiest_overloaded_day(days: Sequence[Day]) -> Day | None:
-    busiest_day = max(days, key=lambda day: day.load)
-    return busiest_day if busiest_day.is_overloaded else None
+def find_busiest_overloaded_offset(days: Sequence[Day]) -> int | None:
+    offset = max(range(len(days)), key=lambda offset: days[offset].load)
+    return offset if days[offset].is_overloaded else None

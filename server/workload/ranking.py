@@ -1,17 +1,16 @@
 """The ranked "Do next" list."""
 
-import math
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import datetime
 from enum import StrEnum
+from functools import lru_cache
 
-from workload.days import HORIZON_DAY_COUNT, WEEK_DAY_COUNT, Day, find_busiest_overloaded_day
+from workload.days import HORIZON_DAY_COUNT, WEEK_DAY_COUNT, Day, find_busiest_overloaded_offset
 from workload.tasks import (
     MAX_WEIGHTED_SUBTASK_COUNT,
     Board,
     BoardTask,
-    Deadline,
     OpenStatus,
     Priority,
     is_due_within,
@@ -62,12 +61,11 @@ class Recommendation:
 
 def rank_tasks(board: Board, days: Sequence[Day]) -> list[Recommendation]:
     """Return the most urgent tasks first. A blocked task only ever gets Action.UNBLOCK."""
-    busiest_day = find_busiest_overloaded_day(days)
-    busiest_date = busiest_day.date if busiest_day else None
+    busiest_offset = find_busiest_overloaded_offset(days)
 
-    def get_sort_key(task: BoardTask) -> tuple[int, float]:
-        due_timestamp = task.deadline.local_due_at.timestamp() if task.deadline else math.inf
-        return -_compute_urgency(task, busiest_date), due_timestamp
+    def get_sort_key(task: BoardTask) -> tuple[int, bool, datetime | None]:
+        due_at = task.deadline.local_due_at if task.deadline else None
+        return -_compute_urgency(task, busiest_offset), due_at is None, due_at
 
     recommendations: list[Recommendation] = []
     unblock_count = 0
@@ -77,43 +75,43 @@ def rank_tasks(board: Board, days: Sequence[Day]) -> list[Recommendation]:
         if is_blocked and unblock_count > MAX_UNBLOCK_COUNT:
             continue
         action = Action.UNBLOCK if is_blocked else Action.WORK
-        recommendations.append(Recommendation(task, action, _select_reason(task, busiest_date)))
+        recommendations.append(Recommendation(task, action, _select_reason(task, busiest_offset)))
         if len(recommendations) == MAX_RECOMMENDATION_COUNT:
             break
     return recommendations
 
 
-def _compute_urgency(task: BoardTask, busiest_date: date | None) -> int:
-    points = _compute_deadline_points(task.deadline)
-    points += PRIORITY_POINTS[task.priority] + STATUS_POINTS[task.status]
-    if is_due_within(task, WEEK_DAY_COUNT):
+def _compute_urgency(task: BoardTask, busiest_offset: int | None) -> int:
+    points = PRIORITY_POINTS[task.priority] + STATUS_POINTS[task.status]
+    if (deadline := task.deadline) is None:
+        return points + UNDATED_POINTS
+    points += _compute_deadline_points(deadline.day_offset, deadline.is_overdue)
+    if deadline.day_offset <= WEEK_DAY_COUNT:
         points += min(task.remaining_subtask_count, MAX_WEIGHTED_SUBTASK_COUNT)
-    if _is_due_on(task, busiest_date):
+    if deadline.day_offset == busiest_offset:
         points += BUSIEST_DAY_POINTS
     return points
 
 
-def _compute_deadline_points(deadline: Deadline | None) -> int:
-    if deadline is None:
-        return UNDATED_POINTS
-    if deadline.is_overdue:
-        is_stale = -deadline.day_offset > STALE_OVERDUE_DAY_COUNT
-        return STALE_OVERDUE_POINTS if is_stale else OVERDUE_POINTS
+@lru_cache
+def _compute_deadline_points(day_offset: int, is_overdue: bool) -> int:
+    if is_overdue:
+        return STALE_OVERDUE_POINTS if -day_offset > STALE_OVERDUE_DAY_COUNT else OVERDUE_POINTS
     for last_day_offset, points in UPCOMING_POINTS:
-        if deadline.day_offset <= last_day_offset:
+        if day_offset <= last_day_offset:
             return points
     return 0
 
 
-def _is_due_on(task: BoardTask, due_date: date | None) -> bool:
-    return task.deadline is not None and task.deadline.local_due_at.date() == due_date
+def _is_due_on(task: BoardTask, day_offset: int | None) -> bool:
+    return task.deadline is not None and task.deadline.day_offset == day_offset
 
 
-def _select_reason(task: BoardTask, busiest_date: date | None) -> RecommendationReason:
+def _select_reason(task: BoardTask, busiest_offset: int | None) -> RecommendationReason:
     conditions = {
         RecommendationReason.OVERDUE: is_overdue(task),
         RecommendationReason.DUE_TODAY: is_due_within(task, 0),
-        RecommendationReason.DUE_ON_BUSIEST_DAY: _is_due_on(task, busiest_date),
+        RecommendationReason.DUE_ON_BUSIEST_DAY: _is_due_on(task, busiest_offset),
         RecommendationReason.DUE_SOON: is_due_within(task, WEEK_DAY_COUNT),
         RecommendationReason.IN_PROGRESS: task.status is OpenStatus.IN_PROGRESS,
         RecommendationReason.HIGH_PRIORITY: task.priority is Priority.HIGH,

@@ -81,7 +81,7 @@ class Reason:
 
     @property
     def high_priority_count(self) -> int:
-        return sum(task.priority is Priority.HIGH for task in self.tasks)
+        return [task.priority for task in self.tasks].count(Priority.HIGH)
 
     @property
     def load(self) -> float:

@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from enum import StrEnum
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 
@@ -24,7 +25,8 @@ LOAD_PER_SUBTASK = 0.5
 MAX_WEIGHTED_SUBTASK_COUNT = 6
 
 
-@dataclass(frozen=True, slots=True)
+# The per-task classes are not frozen, because a frozen dataclass is three times slower to create.
+@dataclass(slots=True)
 class OpenTask:
     title: str
     status: OpenStatus
@@ -34,7 +36,7 @@ class OpenTask:
     done_subtask_count: int
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Deadline:
     local_due_at: datetime
     day_offset: int
@@ -42,7 +44,7 @@ class Deadline:
     is_overdue: bool
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class BoardTask:
     index: int
     """Position in the request's task list; the only way that a report refers to a task."""
@@ -64,33 +66,33 @@ def build_board(open_tasks: Sequence[OpenTask], *, now: datetime, time_zone: Zon
     today = now.astimezone(time_zone).date()
     # Datetimes that share a tzinfo compare by wall clock, which is wrong in a repeated DST hour.
     utc_now = now.astimezone(UTC)
+    today_ordinal = today.toordinal()
 
-    def build_deadline(due_at: datetime) -> Deadline:
-        local_due_at = due_at.astimezone(time_zone)
-        return Deadline(local_due_at, (local_due_at.date() - today).days, due_at < utc_now)
-
-    def build_task(index: int, task: OpenTask) -> BoardTask:
-        remaining_subtask_count = task.subtask_count - task.done_subtask_count
-        return BoardTask(
-            index=index,
-            title=task.title,
-            status=task.status,
-            priority=task.priority,
-            remaining_subtask_count=remaining_subtask_count,
-            load=compute_task_load(task.priority, remaining_subtask_count),
-            deadline=build_deadline(task.due_at) if task.due_at else None,
+    tasks: list[BoardTask] = []
+    for index, task in enumerate(open_tasks):
+        deadline = None
+        if task.due_at is not None:
+            local_due_at = task.due_at.astimezone(time_zone)
+            day_offset = local_due_at.toordinal() - today_ordinal
+            deadline = Deadline(local_due_at, day_offset, day_offset <= 0 and task.due_at < utc_now)
+        remaining_count = task.subtask_count - task.done_subtask_count
+        load = compute_task_load(task.priority, remaining_count)
+        tasks.append(
+            BoardTask(
+                index, task.title, task.status, task.priority, remaining_count, load, deadline
+            )
         )
+    return Board(today, tasks)
 
-    return Board(today, [build_task(index, task) for index, task in enumerate(open_tasks)])
 
-
+@lru_cache
 def compute_task_load(priority: Priority, remaining_subtask_count: int) -> float:
     weighted_subtask_count = min(remaining_subtask_count, MAX_WEIGHTED_SUBTASK_COUNT)
     return PRIORITY_WEIGHTS[priority] + LOAD_PER_SUBTASK * weighted_subtask_count
 
 
 def sum_load(tasks: Iterable[BoardTask]) -> float:
-    return sum(task.load for task in tasks)
+    return sum([task.load for task in tasks])
 
 
 def is_overdue(task: BoardTask) -> bool:

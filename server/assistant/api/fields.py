@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import UTC, datetime
 from enum import StrEnum
 from functools import cache
@@ -9,7 +10,7 @@ from drf_spectacular.utils import extend_schema_field
 from pydantic.alias_generators import to_camel
 from rest_framework import serializers
 
-from assistant.limits import MAX_DATETIME, MAX_TITLE_LENGTH, MIN_DATETIME
+from assistant.limits import MAX_DATETIME, MAX_OPEN_TASK_COUNT, MAX_TITLE_LENGTH, MIN_DATETIME
 from workload import tasks
 
 Instant = Annotated[pydantic.AwareDatetime, pydantic.Field(ge=MIN_DATETIME, le=MAX_DATETIME)]
@@ -42,15 +43,27 @@ class OpenTask(pydantic.BaseModel):
         return self
 
 
+_OPEN_TASKS_ADAPTER: pydantic.TypeAdapter[list[OpenTask]] = pydantic.TypeAdapter(
+    Annotated[list[OpenTask], pydantic.Field(max_length=MAX_OPEN_TASK_COUNT, fail_fast=True)]
+)
+
+
 @extend_schema_field(OpenTask)  # type: ignore[arg-type]
-class OpenTaskField(serializers.Field[tasks.OpenTask, Any, Any, Any]):
+class _OpenTaskSchemaField(serializers.DictField):
+    """Only describes the items of OpenTaskListField in the OpenAPI schema."""
+
+
+class OpenTaskListField(serializers.ListField):
     """Validates with pydantic: a nested serializer is too slow for MAX_OPEN_TASK_COUNT items."""
 
-    def to_internal_value(self, data: object) -> tasks.OpenTask:
+    child = _OpenTaskSchemaField()
+
+    def to_internal_value(self, data: object) -> list[tasks.OpenTask]:
         try:
-            return tasks.OpenTask(**vars(OpenTask.model_validate(data)))
+            summaries = _OPEN_TASKS_ADAPTER.validate_python(data)
         except pydantic.ValidationError as error:
             raise _convert_validation_error(error) from None
+        return [tasks.OpenTask(**vars(summary)) for summary in summaries]
 
 
 @extend_schema_field({"type": "string", "format": "date-time"})
@@ -90,6 +103,10 @@ class EnumField(serializers.ChoiceField):
 
 class IndexListField(serializers.ListField):
     child = serializers.IntegerField()
+
+    def to_representation(self, data: Iterable[int]) -> list[int]:
+        """Skip the per-item conversion, since a report can hold thousands of indexes."""
+        return list(data)
 
 
 @cache

@@ -3,7 +3,7 @@ from typing import Any
 from django.core.files.uploadedfile import UploadedFile
 from rest_framework import serializers
 
-from assistant.api.fields import EnumField, InstantField, OpenTaskField, TimeZoneField
+from assistant.api.fields import EnumField, InstantField, OpenTaskListField, TimeZoneField
 from assistant.limits import (
     MAX_AUDIO_BYTE_COUNT,
     MAX_AUDIO_SECONDS,
@@ -31,9 +31,8 @@ class AssistantRunSerializer(ClockSerializer):
         allow_blank=True,
         help_text="The user's request. In analyze mode it is a question and may be empty.",
     )
-    openTasks = serializers.ListField(
+    openTasks = OpenTaskListField(
         source="open_tasks",
-        child=OpenTaskField(),
         required=False,
         max_length=MAX_OPEN_TASK_COUNT,
         help_text="Required in analyze mode and rejected in the others. "
