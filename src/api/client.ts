@@ -16,6 +16,7 @@ import type { Services } from '@/services/services';
 import { createPostFunction, type PostRequest } from './http';
 import { openProgressSocket } from './progressSocket';
 import {
+  type SchemaOf,
   type ServerSchemas,
   type VerifiedEntitlement,
   verifiedEntitlementSchema,
@@ -90,12 +91,16 @@ export function createApiClient({
         responseSchema: verifiedEntitlementSchema,
       }),
 
-    proposeTasks: (body, options) =>
-      postWithProgress({ path: '/ai/run', body, responseSchema: taskProposalSchema }, options),
+    proposeTasks(body: ServerSchemas['AssistantRunRequest'], options) {
+      const responseSchema = taskProposalSchema satisfies SchemaOf<'TaskProposal'>;
+      return postWithProgress({ path: '/ai/run', body, responseSchema }, options);
+    },
 
     analyzeWorkload(fields, options) {
-      const body = { mode: 'analyze', ...fields };
-      const responseSchema = createWorkloadReportSchema(fields.openTasks.length);
+      const body: ServerSchemas['AssistantRunRequest'] = { mode: 'analyze', ...fields };
+      const responseSchema = createWorkloadReportSchema(
+        fields.openTasks.length,
+      ) satisfies SchemaOf<'WorkloadReport'>;
       return postWithProgress({ path: '/ai/run', body, responseSchema }, options);
     },
 
@@ -104,8 +109,8 @@ export function createApiClient({
       body.append('audio', audio);
       body.append('tz', tz);
       body.append('now', now);
-      const request = { path: '/ai/voice', body, responseSchema: voiceResultSchema };
-      return postWithProgress(request, options);
+      const responseSchema = voiceResultSchema satisfies SchemaOf<'VoiceResult'>;
+      return postWithProgress({ path: '/ai/voice', body, responseSchema }, options);
     },
 
     sendCrashReport: (body) => post({ path: '/crash-reports', body, responseSchema: z.unknown() }),

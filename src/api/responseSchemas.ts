@@ -8,10 +8,13 @@ import type { components } from './schema.generated';
 
 export type ServerSchemas = components['schemas'];
 
+/** A zod schema that yields the body which the OpenAPI file calls `Name`. */
+export type SchemaOf<Name extends keyof ServerSchemas> = z.ZodType<ServerSchemas[Name]>;
+
 export const tokenPairSchema = z.object({
   access: z.string(),
   refresh: z.string(),
-}) satisfies z.ZodType<ServerSchemas['TokenPair']>;
+}) satisfies SchemaOf<'TokenPair'>;
 
 export const verifiedEntitlementSchema = z.object({
   status: z.enum(ENTITLEMENT_STATUSES),
@@ -19,7 +22,7 @@ export const verifiedEntitlementSchema = z.object({
   trialEndsAt: timestampSchema.nullable(),
   periodEndsAt: timestampSchema.nullable(),
   hasUsedTrial: z.boolean(),
-}) satisfies z.ZodType<ServerSchemas['Entitlement']>;
+}) satisfies SchemaOf<'Entitlement'>;
 
 export type TokenPair = z.infer<typeof tokenPairSchema>;
 export type VerifiedEntitlement = z.infer<typeof verifiedEntitlementSchema>;

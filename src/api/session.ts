@@ -20,7 +20,9 @@ export interface Session {
 /** A renewal is shared between requests, so an aborted request stops waiting but leaves it running. */
 function waitForAbort(signal: AbortSignal | undefined): Promise<RequestResult<never>> {
   return new Promise((resolve) => {
-    signal?.addEventListener('abort', () => resolve({ ok: false, failure: 'cancelled' }));
+    const resolveCancelled = (): void => resolve({ ok: false, failure: 'cancelled' });
+    if (signal?.aborted) resolveCancelled();
+    signal?.addEventListener('abort', resolveCancelled);
   });
 }
 
@@ -60,9 +62,11 @@ export function createSession(post: PostFunction, storage: SecureStorage): Sessi
   /** Concurrent callers share one renewal. */
   async function getAccessToken(): Promise<RequestResult<string>> {
     if (accessToken) return { ok: true, data: accessToken };
-    pendingRenewal ??= renewAccessToken().finally(() => {
-      pendingRenewal = null;
-    });
+    pendingRenewal ??= renewAccessToken()
+      .catch(() => ({ ok: false, failure: 'storageUnavailable' }) as const)
+      .finally(() => {
+        pendingRenewal = null;
+      });
     return pendingRenewal;
   }
 

@@ -15,7 +15,7 @@ export const REQUEST_FAILURES = {
   },
   unreachable: {
     label: 'No connection',
-    message: "The assistant couldn't be reached. Check your connection and try again.",
+    message: 'The assistant couldn’t be reached. Check your connection and try again.',
     isRetryable: true,
   },
   timeout: {
@@ -30,7 +30,7 @@ export const REQUEST_FAILURES = {
   },
   refused: {
     label: 'Declined',
-    message: "The assistant couldn't help with that. Try wording it differently.",
+    message: 'The assistant couldn’t help with that. Try wording it differently.',
     isRetryable: true,
   },
   invalidResponse: {
@@ -45,7 +45,7 @@ export const REQUEST_FAILURES = {
   },
   quotaExceeded: {
     label: 'Daily limit',
-    message: "You've reached today's limit for the assistant. It resets within a day.",
+    message: 'You’ve reached today’s limit for the assistant. It resets within a day.',
     isRetryable: false,
   },
   paymentRequired: {
@@ -60,17 +60,22 @@ export const REQUEST_FAILURES = {
   },
   invalidRequest: {
     label: 'Not accepted',
-    message: "That request wasn't accepted. If this keeps happening, update Lanewise.",
+    message: 'That request wasn’t accepted. If this keeps happening, update Lanewise.',
     isRetryable: false,
   },
   invalidReceipt: {
     label: 'Not confirmed',
-    message: "The store couldn't confirm this purchase.",
+    message: 'The store couldn’t confirm this purchase.',
     isRetryable: false,
+  },
+  storageUnavailable: {
+    label: 'Not sent',
+    message: 'Your phone’s secure storage couldn’t be opened. Unlock your phone and try again.',
+    isRetryable: true,
   },
   notConfigured: {
     label: 'Unavailable',
-    message: "The assistant isn't available in this version of Lanewise.",
+    message: 'The assistant isn’t available in this version of Lanewise.',
     isRetryable: false,
   },
   cancelled: {
@@ -88,3 +93,9 @@ export const REQUEST_FAILURES = {
 export type RequestFailure = keyof typeof REQUEST_FAILURES;
 
 export type RequestResult<Data> = { ok: true; data: Data } | { ok: false; failure: RequestFailure };
+
+/** Returns the history label of a stored `errorMessage`. */
+export function getFailureLabel(errorMessage: string | null): string {
+  const failure = Object.values(REQUEST_FAILURES).find(({ message }) => message === errorMessage);
+  return (failure ?? REQUEST_FAILURES.serverError).label;
+}

@@ -1,6 +1,8 @@
+import type { TaskProposal } from '@/domain/taskProposal';
+
 export type AssistantRouteParams = {
   Paywall: undefined;
-  PlanReview: { plan: unknown };
+  PlanReview: { plan: TaskProposal };
   WorkloadReport: { question: string };
   Voice: undefined;
 };
