@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { type TextInputInstance, View } from 'react-native';
 
-import { Chip, ChipRow, IconButton, TextField } from '@/components/ui';
+import { Chip, ChipRow, FieldMessage, IconButton, TextField } from '@/components/ui';
 import { MAX_TAG_NAME_LENGTH } from '@/constants/limits';
 import {
   appendName,
@@ -26,6 +26,8 @@ interface TagFieldProps {
    * never drops it. That name can fail `tagNameSchema`; the field then shows the error.
    */
   onChange: (tagNames: string[]) => void;
+  /** The "New tag" input, while it is open. */
+  inputRef?: Ref<TextInputInstance>;
 }
 
 /** The open "New tag" input: its `text`, and the names selected apart from that text. */
@@ -34,17 +36,19 @@ interface TagEntry {
   selectedNames: readonly string[];
 }
 
+function findNameError(name: string): string | undefined {
+  return tagNameSchema.safeParse(name).error?.issues[0]?.message;
+}
+
 /** Chips that select stored tags, and an input for a new one. It draws no heading. */
-export function TagField({ tags, value, onChange }: TagFieldProps): ReactNode {
+export function TagField({ tags, value, onChange, inputRef }: TagFieldProps): ReactNode {
   const styles = useStyles();
   const [entry, setEntry] = useState<TagEntry | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const selectedNames = entry?.selectedNames ?? value;
   const typedName = resolveName(tags, entry?.text ?? '');
-  const error = typedName
-    ? tagNameSchema.safeParse(typedName).error?.issues[0]?.message
-    : undefined;
+  const error = typedName ? findNameError(typedName) : undefined;
 
   const storedNames = tags.map(({ name }) => name);
   const newTags = selectedNames
@@ -110,8 +114,10 @@ export function TagField({ tags, value, onChange }: TagFieldProps): ReactNode {
           />
         )}
       </ChipRow>
+      <FieldMessage error={selectedNames.map(findNameError).find(Boolean)} />
       {entry && (
         <TextField
+          ref={inputRef}
           label="Tag name"
           isLabelHidden
           icon="pricetag-outline"

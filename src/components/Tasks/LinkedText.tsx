@@ -1,0 +1,32 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { Text } from '@/components/ui';
+import { findLinks } from '@/domain/links';
+import { createStyleHook } from '@/theme';
+
+interface LinkedTextProps {
+  text: string;
+  onOpenUrl: (url: string) => void;
+}
+
+/** A paragraph of user text whose http and https links are pressable. */
+export function LinkedText({ text, onOpenUrl }: LinkedTextProps): ReactNode {
+  const styles = useStyles();
+  const links = findLinks(text);
+
+  return (
+    <Text color="textSecondary" selectable>
+      {links.map(({ url, start }, index) => (
+        <Fragment key={start}>
+          {text.slice(links[index - 1]?.end ?? 0, start)}
+          <Text role="link" color="primary" onPress={() => onOpenUrl(url)} style={styles.link}>
+            {url}
+          </Text>
+        </Fragment>
+      ))}
+      {text.slice(links.at(-1)?.end ?? 0)}
+    </Text>
+  );
+}
+
+const useStyles = createStyleHook(() => ({ link: { textDecorationLine: 'underline' } }));

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { v4 as createId } from 'uuid';
+
+import {
+  DISCARD_CHANGES_QUESTION,
+  type TaskFormControl,
+  useTaskForm,
+} from '@/components/Tasks/useTaskForm';
+import { playErrorHaptic, playSuccessHaptic } from '@/components/ui';
+import { getDraftChanges, hasDraftChanges } from '@/domain/draftChanges';
+import type { Labels } from '@/domain/labels';
+import type { ReminderBlocker } from '@/domain/reminderStatus';
+import { STATUS_LABELS } from '@/domain/task';
+import { convertTaskToDraft, EMPTY_TASK_DRAFT, type TaskDraft } from '@/domain/taskDraft';
+import { useLeaveGuard } from '@/navigation/useLeaveGuard';
+import { createTasks, updateTask } from '@/store/thunks/tasks';
+import { getErrorMessage } from '@/store/thunks/toast';
+
+import type { QueryState } from './useDatabaseQuery';
+import { useDraftReminderBlocker } from './useReminderBlocker';
+import { useAppDispatch, useAppSelector } from './useStore';
+import { useTask } from './useTask';
+
+interface TaskEditorModel {
+  control: TaskFormControl;
+  labels: Labels;
+  reminderBlocker: ReminderBlocker | null;
+  hasChanges: boolean;
+  isSaving: boolean;
+  saveError: string | null;
+  saveTask: () => void;
+  closeEditor: () => void;
+}
+
+/** Returns the task as it was first read. Later changes, even a delete, leave the form alone. */
+export function useInitialDraft(taskId: string): QueryState<TaskDraft | null> {
+  const query = useTask(taskId);
+  const { tags, categories } = useAppSelector((state) => state.labels);
+  const [draft, setDraft] = useState<TaskDraft | null>(null);
+
+  if (draft) return { status: 'ready', data: draft };
+  if (query.status !== 'ready') return query;
+
+  const firstDraft = query.data && convertTaskToDraft(query.data, tags, categories);
+  if (firstDraft) setDraft(firstDraft);
+  return { status: 'ready', data: firstDraft };
+}
+
+/** Edits the task `taskId`, or creates one when it is null. */
+export function useTaskEditor(taskId: string | null, initialDraft: TaskDraft): TaskEditorModel {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const labels = useAppSelector((state) => state.labels);
+  const reminderBlocker = useDraftReminderBlocker();
+
+  // Text that quick add hands over is unsaved too; only the column is a mere preset.
+  const savedDraft = taskId ? initialDraft : { ...EMPTY_TASK_DRAFT, status: initialDraft.status };
+  const { form, hasChanges } = useTaskForm(initialDraft, savedDraft);
+  const disableGuard = useLeaveGuard(hasChanges, DISCARD_CHANGES_QUESTION);
+
+  const [newTaskId] = useState(() => createId());
+  const [isSaving, setIsSaving] = useState(false);
+  const [saveError, setSaveError] = useState<string | null>(null);
+  // A second tap can arrive before `isSaving` has disabled the button.
+  const isSavingRef = useRef(false);
+
+  async function storeDraft(draft: TaskDraft): Promise<void> {
+    if (taskId === null) {
+      const toast = {
+        message: `Added to ${STATUS_LABELS[draft.status]}`,
+        tone: 'success',
+      } as const;
+      await dispatch(createTasks([{ id: newTaskId, source: 'manual', draft }], toast));
+    } else if (hasDraftChanges(initialDraft, draft)) {
+      await dispatch(updateTask(taskId, getDraftChanges(initialDraft, draft)));
+    }
+  }
+
+  async function submitDraft(draft: TaskDraft): Promise<void> {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    setIsSaving(true);
+    setSaveError(null);
+    Keyboard.dismiss();
+
+    try {
+      await storeDraft(draft);
+    } catch (error) {
+      isSavingRef.current = false;
+      setIsSaving(false);
+      setSaveError(getErrorMessage(error));
+      playErrorHaptic();
+      return;
+    }
+    if (draft.status === 'done' && initialDraft.status !== 'done') playSuccessHaptic();
+    disableGuard();
+    navigation.goBack();
+  }
+
+  return {
+    control: form.control,
+    labels,
+    reminderBlocker,
+    hasChanges,
+    isSaving,
+    saveError,
+    saveTask: () => void form.handleSubmit(submitDraft, playErrorHaptic)(),
+    closeEditor: () => navigation.goBack(),
+  };
+}
