@@ -1,4 +1,5 @@
 import type { Priority, TaskStatus } from './task';
+import { createTextSchema } from './text';
 
 export const MAX_PROMPT_LENGTH = 4_000;
 export const MAX_AI_REQUEST_COUNT = 50;
@@ -30,4 +31,16 @@ export const PROGRESS_STAGES = ['thinking', 'writing', 'checking'] as const;
 export interface RequestProgress {
   stage: (typeof PROGRESS_STAGES)[number];
   taskCount: number;
+}
+
+const promptSchema = createTextSchema('request', MAX_PROMPT_LENGTH);
+
+/** Returns the message for a `prompt` that is too long. */
+export function getPromptError(prompt: string): string | undefined {
+  return promptSchema.safeParse(prompt.trim()).error?.issues[0]?.message;
+}
+
+/** Only analyze mode accepts an empty `prompt`. */
+export function isPromptValid(mode: PromptMode, prompt: string): boolean {
+  return getPromptError(prompt) === undefined && (mode === 'analyze' || prompt.trim() !== '');
 }

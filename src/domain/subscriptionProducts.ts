@@ -1,6 +1,11 @@
 export const SUBSCRIPTION_PLANS = ['yearly', 'monthly'] as const;
 export type SubscriptionPlan = (typeof SUBSCRIPTION_PLANS)[number];
 
+export const PLAN_LABELS: Record<SubscriptionPlan, string> = {
+  yearly: 'Yearly',
+  monthly: 'Monthly',
+};
+
 export interface SubscriptionProduct {
   plan: SubscriptionPlan;
   /** The recurring price as the store formats it for the user's region. */
@@ -25,4 +30,10 @@ export function getYearlySavingsPercent(products: SubscriptionProduct[]): number
 export function formatMonthlyEquivalent(product: SubscriptionProduct, locale?: string): string {
   const format = new Intl.NumberFormat(locale, { style: 'currency', currency: product.currency });
   return format.format(product.price / 12);
+}
+
+export function describeRenewalTerms(product: SubscriptionProduct, hasTrial: boolean): string {
+  const price = `${product.displayPrice} a ${product.plan === 'yearly' ? 'year' : 'month'}`;
+  const offer = hasTrial ? `Free for 3 days, then ${price}` : price;
+  return `${offer}. Renews automatically until you cancel in your store account.`;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/ui';
+import { Banner, useAnnouncement } from '@/components/ui';
 import { REQUEST_FAILURES, type RequestFailure } from '@/domain/requestFailure';
 
 interface RequestFailureBannerProps {
@@ -12,6 +12,7 @@ interface RequestFailureBannerProps {
 export function RequestFailureBanner({ failure, onRetry }: RequestFailureBannerProps): ReactNode {
   const { message, isRetryable } = REQUEST_FAILURES[failure];
   const isOffline = failure === 'offline';
+  useAnnouncement(message);
   return (
     <Banner
       message={message}

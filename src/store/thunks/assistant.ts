@@ -49,7 +49,9 @@ interface AiCall<Data> extends Pick<AiRequest, 'mode' | 'prompt'> {
 const runAiRequest =
   <Data>({ mode, prompt, send, getPrompt }: AiCall<Data>): AiRequestThunk<Data> =>
   async (dispatch, _getState, { api, services }) => {
-    if (!(await services.network.isOnline())) return { ok: false, failure: 'offline' };
+    const isOnline = await services.network.isOnline();
+    dispatch(assistantActions.setOnline(isOnline));
+    if (!isOnline) return { ok: false, failure: 'offline' };
 
     const id = createId();
     const clock = { tz: services.device.getTimeZone(), now: new Date().toISOString() };
