@@ -1,0 +1,66 @@
+import { type ReactNode, useRef } from 'react';
+import { type TextInputInstance, View } from 'react-native';
+
+import { IconButton, TextField } from '@/components/ui';
+import { MAX_SEARCH_QUERY_LENGTH } from '@/domain/search';
+import { createStyleHook } from '@/theme';
+
+interface SearchHeaderProps {
+  query: string;
+  onChangeQuery: (query: string) => void;
+  onBack: () => void;
+}
+
+export function SearchHeader({ query, onChangeQuery, onBack }: SearchHeaderProps): ReactNode {
+  const styles = useStyles();
+  const inputRef = useRef<TextInputInstance>(null);
+
+  function clearQuery(): void {
+    onChangeQuery('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <View style={styles.header}>
+      <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />
+      <TextField
+        ref={inputRef}
+        label="Search tasks"
+        isLabelHidden
+        role="searchbox"
+        icon="search"
+        placeholder="Search tasks"
+        value={query}
+        onChangeText={onChangeQuery}
+        maxLength={MAX_SEARCH_QUERY_LENGTH}
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        containerStyle={styles.field}
+        trailing={
+          query !== '' && (
+            <IconButton
+              icon="close-circle"
+              label="Clear search"
+              variant="plain"
+              color="textSecondary"
+              onPress={clearQuery}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  field: { flex: 1 },
+}));
