@@ -22,12 +22,20 @@ export interface ParsedQuickAdd {
   tokens: QuickAddToken[];
 }
 
+/** Longer text is far past the title limit, so it is not parsed. */
+const MAX_PARSED_LENGTH = 1_000;
 const TAG_PATTERN =
   /(^|\s)#([\p{L}\p{N}](?:[\p{L}\p{M}\p{N}_/&-]*[\p{L}\p{M}\p{N}])?)(?=$|[\s,.;:!?])/gu;
 const PRIORITY_PATTERN = /(^|\s)!(high|medium|low)(?=$|[\s,.;:!?])/gi;
 
 function createToken(kind: QuickAddToken['kind'], value: string, range: TextRange): QuickAddToken {
   return { kind, value, key: `${kind}:${value.toLowerCase()}`, ...range };
+}
+
+/** Tells whether `#name` is read as the tag `name`, which a name with a space is not. */
+export function isTypeableTagName(name: string): boolean {
+  const [token] = findSigilTokens(`#${name}`, 'tag', TAG_PATTERN).filter(isValidTagToken);
+  return token?.value === name;
 }
 
 function findSigilTokens(text: string, kind: 'tag' | 'priority', pattern: RegExp): QuickAddToken[] {
@@ -84,6 +92,10 @@ export function parseQuickAdd(
   locale = 'en-US',
   dismissedKeys: readonly string[] = [],
 ): ParsedQuickAdd {
+  if (text.length > MAX_PARSED_LENGTH) {
+    return { title: text.trim(), dueAt: null, tagNames: [], priority: null, tokens: [] };
+  }
+
   const isActive = (token: QuickAddToken): boolean => !dismissedKeys.includes(token.key);
   const tagTokens = findSigilTokens(text, 'tag', TAG_PATTERN).filter(isValidTagToken);
   const priorityTokens = findSigilTokens(text, 'priority', PRIORITY_PATTERN);

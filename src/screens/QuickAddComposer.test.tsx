@@ -1,0 +1,127 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { buildTestTag } from '../../test/builders';
+import { renderApp } from '../../test/renderApp';
+
+const getInput = () => screen.getByLabelText('New task');
+
+async function pressButton(app, name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+  await app.waitForIdle();
+}
+
+async function openComposer(text) {
+  const app = await renderApp({ tags: [buildTestTag('work')] });
+  await pressButton(app, 'Quick add');
+  await fireEvent.changeText(await screen.findByLabelText('New task'), text);
+  return app;
+}
+
+it('highlights the recognized words', async () => {
+  await openComposer('Book venue fri 3pm #work !high');
+
+  const highlights = screen.getAllByTestId('highlight', { includeHiddenElements: true });
+  expect(highlights.map((node) => node.props.children)).toEqual(['fri 3pm', '#work', '!high']);
+});
+
+it('adds the task and stays open for the next', async () => {
+  const app = await openComposer('Book venue tomorrow 3pm #Work #venue !high');
+
+  await pressButton(app, 'Add task');
+
+  const [task] = await app.getStoredTasks();
+  expect(task).toMatchObject({
+    title: 'Book venue',
+    priority: 'high',
+    tagIds: ['work', expect.any(String)],
+  });
+  expect(new Date(task.dueAt).getHours()).toBe(15);
+  expect(await screen.findByText('Added to To Do: Book venue')).toBeOnTheScreen();
+  expect(getInput()).toHaveDisplayValue('');
+});
+
+it('returns the words of a dismissed chip to the title', async () => {
+  const app = await openComposer('Read the news tomorrow');
+
+  await pressButton(app, /^Remove Tomorrow/);
+  await pressButton(app, 'Add task');
+
+  expect(await app.getStoredTasks()).toMatchObject([
+    { title: 'Read the news tomorrow', dueAt: null },
+  ]);
+});
+
+it('completes a tag and a priority from their chips', async () => {
+  const app = await openComposer('Plan #wo');
+
+  await pressButton(app, 'work');
+  await pressButton(app, 'Add a priority');
+  await pressButton(app, 'Low');
+
+  expect(getInput()).toHaveDisplayValue('Plan #work !low ');
+});
+
+it('adds to the chosen column from the return key', async () => {
+  const app = await openComposer('Wait for the keys');
+  await pressButton(app, 'Column: To Do');
+  await fireEvent.press(
+    within(screen.getByLabelText('Status')).getByRole('radio', { name: 'Blocked' }),
+  );
+
+  await fireEvent(getInput(), 'submitEditing');
+  await app.waitForIdle();
+
+  expect(app.getColumnTitles('blocked')).toEqual(['Wait for the keys']);
+});
+
+it.each([
+  ['tomorrow !high', 'Enter a title.'],
+  ['a'.repeat(201), 'Keep the title to 200 characters or fewer.'],
+])('refuses an invalid title and keeps the text', async (text, message) => {
+  const app = await openComposer(text);
+
+  await pressButton(app, 'Add task');
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(getInput()).toHaveDisplayValue(text);
+});
+
+it('restores the text when the write fails', async () => {
+  const app = await openComposer('Book venue');
+  const driver = await app.services.openDatabase();
+  await driver.exec(
+    "CREATE TRIGGER fail BEFORE INSERT ON tasks BEGIN SELECT RAISE(ABORT, 'I/O'); END",
+  );
+
+  await pressButton(app, 'Add task');
+
+  expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+  expect(getInput()).toHaveDisplayValue('Book venue');
+});
+
+it('keeps the text when it is closed and opened again', async () => {
+  const app = await openComposer('Half typed');
+  await pressButton(app, 'Close');
+
+  await pressButton(app, 'Quick add');
+
+  await waitFor(() => expect(getInput()).toHaveDisplayValue('Half typed'));
+});
+
+it('carries the draft to the editor', async () => {
+  const app = await openComposer('Book venue tomorrow #work !high');
+
+  await pressButton(app, 'More details');
+
+  expect(app.navigation.getCurrentRoute()).toMatchObject({
+    name: 'TaskEditor',
+    params: {
+      draft: {
+        title: 'Book venue',
+        dueAt: expect.any(String),
+        tagNames: ['work'],
+        priority: 'high',
+      },
+    },
+  });
+});
