@@ -3,8 +3,8 @@ import { MAX_NOTES_LENGTH, MAX_SUBTASK_TITLE_LENGTH } from '@/constants/limits';
 import { findLinks } from './links';
 import { joinLines, parseSharedContent, type SharedContent } from './share';
 import { findList, type SharedList } from './shareList';
-import type { Subtask } from './task';
-import { EMPTY_TASK_DRAFT, type TaskDraft } from './taskDraft';
+import type { Subtask, Task } from './task';
+import { EMPTY_TASK_DRAFT, type TaskDraft, taskDraftSchema } from './taskDraft';
 import { cutText } from './textCut';
 
 /** How a list in the notes is saved: as it is, as subtasks, or as one task per item. */
@@ -17,6 +17,24 @@ export interface ShareDraft extends Pick<
   listMode: ListMode;
   /** How many UTF-16 code units of the share exceeded the notes limit and are not in `notes`. */
   omittedLength: number;
+}
+
+/** A share that waits in the queue for the user to save or discard it. */
+export interface PendingShare {
+  /** Also the id of the first task that saving creates. */
+  id: string;
+  /** The title and notes as received. Two deliveries of one share have the same key. */
+  contentKey: string;
+  draft: ShareDraft;
+  hasFiles: boolean;
+  isFromLaunch: boolean;
+  isEdited: boolean;
+}
+
+/** A task that makes a share redundant: it holds the same link, or was saved from the same share. */
+export interface DuplicateTask {
+  task: Task;
+  reason: 'sameLink' | 'sameShare';
 }
 
 export interface SharedTask {
@@ -60,6 +78,20 @@ export function createShareDraft(content: SharedContent): ShareDraft | null {
     tagNames: [],
     listMode: 'notes',
     omittedLength: notes.length - fittedNotes.length,
+  };
+}
+
+/** Returns the message for each field of `draft` that cannot be saved. */
+export function getShareDraftErrors(draft: ShareDraft): {
+  title?: string;
+  notes?: string;
+  tags?: string;
+} {
+  const { title, notes, tagNames } = taskDraftSchema.shape;
+  return {
+    title: title.safeParse(draft.title).error?.issues[0]?.message,
+    notes: notes.safeParse(draft.notes).error?.issues[0]?.message,
+    tags: tagNames.safeParse(draft.tagNames).error?.issues[0]?.message,
   };
 }
 
