@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { v4 as createId } from 'uuid';
 
@@ -15,12 +15,13 @@ import type { ReminderBlocker } from '@/domain/reminderStatus';
 import { STATUS_LABELS } from '@/domain/task';
 import { convertTaskToDraft, EMPTY_TASK_DRAFT, type TaskDraft } from '@/domain/taskDraft';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
-import { createTasks, updateTask } from '@/store/thunks/tasks';
-import { getErrorMessage } from '@/store/thunks/toast';
+import type { AppThunk } from '@/store/store';
+import { createTasks, updateTasks } from '@/store/thunks/tasks';
 
 import type { QueryState } from './useDatabaseQuery';
 import { useDraftReminderBlocker } from './useReminderBlocker';
-import { useAppDispatch, useAppSelector } from './useStore';
+import { useSaveOnce } from './useSaveOnce';
+import { useAppSelector } from './useStore';
 import { useTask } from './useTask';
 
 interface TaskEditorModel {
@@ -51,49 +52,32 @@ export function useInitialDraft(taskId: string): QueryState<TaskDraft | null> {
 /** Edits the task `taskId`, or creates one when it is null. */
 export function useTaskEditor(taskId: string | null, initialDraft: TaskDraft): TaskEditorModel {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const labels = useAppSelector((state) => state.labels);
   const reminderBlocker = useDraftReminderBlocker();
 
-  // Text that quick add hands over is unsaved too; only the column is a mere preset.
+  // A new task's prefilled fields count as unsaved changes, except for its status.
   const savedDraft = taskId ? initialDraft : { ...EMPTY_TASK_DRAFT, status: initialDraft.status };
   const { form, hasChanges } = useTaskForm(initialDraft, savedDraft);
   const disableGuard = useLeaveGuard(hasChanges, DISCARD_CHANGES_QUESTION);
 
   const [newTaskId] = useState(() => createId());
-  const [isSaving, setIsSaving] = useState(false);
-  const [saveError, setSaveError] = useState<string | null>(null);
-  // A second tap can arrive before `isSaving` has disabled the button.
-  const isSavingRef = useRef(false);
+  const { isSaving, saveError, runSave } = useSaveOnce();
 
-  async function storeDraft(draft: TaskDraft): Promise<void> {
+  function getSaveThunk(draft: TaskDraft): AppThunk<Promise<unknown>> {
     if (taskId === null) {
-      const toast = {
-        message: `Added to ${STATUS_LABELS[draft.status]}`,
+      const message = `Added to ${STATUS_LABELS[draft.status]}`;
+      return createTasks([{ id: newTaskId, source: 'manual', draft }], {
+        message,
         tone: 'success',
-      } as const;
-      await dispatch(createTasks([{ id: newTaskId, source: 'manual', draft }], toast));
-    } else if (hasDraftChanges(initialDraft, draft)) {
-      await dispatch(updateTask(taskId, getDraftChanges(initialDraft, draft)));
+      });
     }
+    const changes = getDraftChanges(initialDraft, draft);
+    return updateTasks(hasDraftChanges(initialDraft, draft) ? [{ taskId, draft: changes }] : []);
   }
 
   async function submitDraft(draft: TaskDraft): Promise<void> {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
-    setIsSaving(true);
-    setSaveError(null);
     Keyboard.dismiss();
-
-    try {
-      await storeDraft(draft);
-    } catch (error) {
-      isSavingRef.current = false;
-      setIsSaving(false);
-      setSaveError(getErrorMessage(error));
-      playErrorHaptic();
-      return;
-    }
+    if (!(await runSave(getSaveThunk(draft)))) return;
     if (draft.status === 'done' && initialDraft.status !== 'done') playSuccessHaptic();
     disableGuard();
     navigation.goBack();
