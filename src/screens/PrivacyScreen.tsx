@@ -68,7 +68,7 @@ export function PrivacyScreen(): ReactNode {
           <PrivacyFact
             icon="mic"
             title="Voice"
-            text="Your recording is sent to be turned into text, with the conversation so far and the same summary of open tasks. It is then deleted from your phone and the server."
+            text="Your recording is sent to be turned into text, then deleted from your phone and the server. No task goes with it, unless you ask for a workload analysis."
           />
           <PrivacyFact
             icon="card"

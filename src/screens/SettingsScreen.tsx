@@ -54,7 +54,7 @@ export function SettingsScreen(): ReactNode {
           title="Delete all data"
           tone="danger"
           isLoading={model.isDeletingData}
-          onPress={model.requestDeleteAllData}
+          onPress={() => void model.requestDeleteAllData()}
         />
       </ListGroup>
       <VersionFooter version={model.appVersion} />

@@ -7,7 +7,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { SLIDE } from '@/theme';
 
 import { useOverlay } from './overlayStack';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetChrome';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 
 export interface SheetProps extends SheetContentProps {
@@ -104,6 +104,7 @@ function SheetModal({
       keyboardBlurBehavior="restore"
       // An edge-to-edge window does not resize for the keyboard, so the sheet must move itself.
       android_keyboardInputMode="adjustPan"
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -1,13 +1,28 @@
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
-import { createStyleHook } from '@/theme';
+import { createStyleHook, useMotion } from '@/theme';
 
 import { Backdrop } from './Backdrop';
 
-// The library's own background and handle are screen reader stops with no action.
+/** Under Reduce Motion a sheet jumps into position, so this container fades it in and out. */
+export function SheetContainer({ children }: { children?: ReactNode }): ReactNode {
+  const { isReduced, fadeIn, fadeOut } = useMotion();
+  const styles = useStyles();
+  if (!isReduced) return children;
+
+  return (
+    <Animated.View
+      entering={fadeIn}
+      exiting={fadeOut}
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
 
 /** Fades with the position of its sheet. */
 export function SheetBackdrop({
@@ -26,6 +41,7 @@ export function SheetBackdrop({
   );
 }
 
+/** Replaces the library's background, which is a screen reader stop with no action. */
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />;
 }
@@ -35,6 +51,7 @@ export function SheetHandle(): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
+  container: { pointerEvents: 'box-none' },
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,
