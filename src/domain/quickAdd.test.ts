@@ -51,6 +51,10 @@ describe('dates', () => {
     ['Ask April on Monday', 'Ask April', '2027-01-18T17:00'],
     ['Buy 2 sun hats on sat', 'Buy 2 sun hats', '2027-01-16T17:00'],
     ['Review chapter 3/4 by 2/1', 'Review chapter 3/4', '2027-02-01T17:00'],
+    ['Call her tomorrow', 'Call her', '2027-01-14T17:00'],
+    ['Call Sam today at 9', 'Call Sam', '2027-01-13T21:00'],
+    ['Turn the heating on tomorrow', 'Turn the heating on', '2027-01-14T17:00'],
+    ['Pay tomorrow 20 euros', 'Pay 20 euros', '2027-01-14T17:00'],
     ['5pm get milk', 'get milk', '2027-01-13T17:00'],
   ])('reads %j', (text, title, localTime) => {
     expect(parseQuickAdd(text, NOW)).toMatchObject({ title, dueAt: toInstant(localTime) });
@@ -86,6 +90,8 @@ it.each([
   'Send Jan 2 invoices',
   'March 5 miles',
   'Morning run',
+  'Sunday school prep',
+  'Learn Rust in 30 days book',
   '30 min workout',
   'Study for 2 hours',
   'Study for SAT',

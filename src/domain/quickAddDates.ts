@@ -87,7 +87,10 @@ function resolveDueAt(
   if (dueAt > now) return dueAt;
   if (!date) return addDays(dueAt, 1);
   if (!date.start.isCertain('day')) return addDays(dueAt, 7);
-  return time.start.isCertain('hour') ? dueAt : getDefaultDueTime(day, now);
+  if (!time.start.isCertain('hour')) return getDefaultDueTime(day, now);
+  // In the afternoon, "today at 9" means the evening.
+  const canBePm = !time.start.isCertain('meridiem') && dueAt.getHours() < 12;
+  return canBePm ? set(dueAt, { hours: dueAt.getHours() + 12 }) : dueAt;
 }
 
 /** Returns the due date that `text` names, or null. Of several dates, the last one counts. */

@@ -4,6 +4,7 @@ import type { ParsedResult } from 'chrono-node/en';
 import { MASK_CHARACTER, type TextRange } from './textRanges';
 
 const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?';
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
 
 const NUMERIC_DATE_PATTERN =
   /(\b(?:on|by|due):?\s+)?\b(\d+(?:[/.-]\d+)+\.?)(?![\d:]|\s*[ap]\.?m\b)/gi;
@@ -11,8 +12,13 @@ const DAY_PART_PATTERN = new RegExp(
   `(\\b(?:this|today|tomorrow|tmrw?|in the|\\d+(?:st|nd|rd|th)?(?: at)?|${WEEKDAY})\\s+)?\\b(?:morning|afternoon|evening|night)\\b`,
   'gi',
 );
+/** chrono reads a bare number beside a day, as in "room 12 friday", as an hour. */
 const NUMBER_BEFORE_DAY_PATTERN = new RegExp(
-  `(\\b(?:at|by|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\s+|[@:/.-])?\\b\\d+(?=\\s+(?:on\\s+)?(?:${WEEKDAY}|today|tonight|tomorrow)\\b)`,
+  `(\\b(?:at|by|${MONTH}[a-z]*)\\s+|[@:/.-])?\\b\\d+(?=\\s+(?:on\\s+)?(?:${WEEKDAY}|today|tonight|tomorrow)\\b)`,
+  'gi',
+);
+const NUMBER_AFTER_DAY_PATTERN = new RegExp(
+  `\\b((?:${WEEKDAY}|today|tonight|tomorrow)\\s+)(\\d+)\\b(?![:./-]\\d|\\s*(?:[ap]\\.?m\\b|o'?clock|${MONTH}))`,
   'gi',
 );
 /** Durations and other phrases that chrono would merge into a neighbouring date. */
@@ -23,7 +29,7 @@ const CUE_BEFORE_PATTERN = /\b(?:due(?:\s+(?:on|by|at))?:?|on|by|at|for|before|u
 const CUE_INSIDE_PATTERN = /^(?:on|at|this|next)\b/i;
 /** Words after which a date describes something, as in "the Friday report". */
 const MODIFIER_BEFORE_PATTERN =
-  /\b(?:a|an|the|my|our|your|his|her|their|some|of|to|about|from|since|every|each|last|black|cyber|good|palm)\s+$/i;
+  /\b(?:the|my|our|your|of|to|about|from|since|every|each|last|black|cyber|good|palm)\s+$/i;
 const PHRASE_END_PATTERN = new RegExp(
   `^\\s*(?:$|[,;:!?)${MASK_CHARACTER}]|[.\\-–—](?:\\s|$)|(?:about|after|and|at|before|by|for|from|if|in|on|or|re|so|then|to|with)\\b)`,
   'i',
@@ -48,6 +54,10 @@ export function maskNonDates(text: string, isDotDateLocale: boolean): string {
     .replace(DAY_PART_PATTERN, (match: string, day?: string) => (day ? match : maskText(match)))
     .replace(NUMBER_BEFORE_DAY_PATTERN, (match: string, cue?: string) =>
       cue ? match : maskText(match),
+    )
+    .replace(
+      NUMBER_AFTER_DAY_PATTERN,
+      (_match, day: string, digits: string) => day + maskText(digits),
     )
     .replace(NON_DATE_PATTERN, maskText);
 }
@@ -74,7 +84,8 @@ interface PhraseContext {
 }
 
 function isTimeIntended({ phrase, hasCue, isAtPhraseEnd }: PhraseContext): boolean {
-  if (CLOCK_TIME_PATTERN.test(phrase) || /^this\b/i.test(phrase)) return true;
+  if (CLOCK_TIME_PATTERN.test(phrase) || /^this (?:morning|afternoon|evening)/i.test(phrase))
+    return true;
   // A round time such as 9:30 needs no cue; a verse or a ratio such as 3:16 does.
   if (/\d:\d\d/.test(phrase)) return hasCue || /\d:\d[05]\b/.test(phrase);
   if (/noon|midday|midnight/i.test(phrase))
@@ -86,7 +97,7 @@ function isDateIntended(result: ParsedResult, context: PhraseContext): boolean {
   const { phrase, hasCue, isAtStart, isAtPhraseEnd } = context;
   if (phrase === 'SAT' || /^now$|\b(?:last|past|ago)\b/i.test(phrase)) return false;
   if (isRelative(result) && !new RegExp(`\\b${WEEKDAY}\\b`, 'i').test(phrase)) {
-    if (/^next \w+$/i.test(phrase)) return isAtStart || isAtPhraseEnd;
+    if (!isAtStart && !isAtPhraseEnd) return false;
     // "in 3m" and "in second" are more often a size and an ordinal than a duration.
     return FORWARD_DURATION_PATTERN.test(phrase) && !/(?:\d[smy]|sec(?:ond)?s?)$/i.test(phrase);
   }
@@ -95,9 +106,17 @@ function isDateIntended(result: ParsedResult, context: PhraseContext): boolean {
   if (/^(?:on )?\d+[/-]\d+$/i.test(phrase)) return isAtPhraseEnd;
   if (/^(?:sun|weekend)$/i.test(phrase)) return hasCue && isAtPhraseEnd;
   if (AMBIGUOUS_WORD_PATTERN.test(phrase)) return isAtPhraseEnd || (hasCue && /\d/.test(phrase));
-  // A capitalized word inside the text may belong to a name, as in "USA Today subscription".
-  const isName = /^[A-Z][a-z]+$/.test(phrase);
-  return (result.start.isCertain('day') && !isName) || hasCue || isAtStart || isAtPhraseEnd;
+  if (hasCue || isAtPhraseEnd) return true;
+  // A weekday describes the next word in "Sunday roast", and "Today" names one in "USA Today app".
+  return result.start.isCertain('day')
+    ? isAtStart || !/^[A-Z][a-z]+$/.test(phrase)
+    : /\s/.test(phrase);
+}
+
+/** Returns the word that introduces `phrase`, or ''. In "Turn it on tomorrow", "on" does not. */
+function findCue(textBefore: string, phrase: string): string {
+  const cue = CUE_BEFORE_PATTERN.exec(textBefore)?.[0] ?? '';
+  return /^on\b/i.test(cue) && /^(?:today|tonight|tomorrow|tmr|in|at)/i.test(phrase) ? '' : cue;
 }
 
 /**
@@ -116,8 +135,10 @@ export function locateDuePhrase(result: ParsedResult, text: string): TextRange |
   if (isInsideWord) return null;
 
   const article =
-    /^\d/.test(phrase) && hasDate(result) ? (/\bthe\s+$/i.exec(textBefore)?.[0] ?? '') : '';
-  const cue = CUE_BEFORE_PATTERN.exec(textBefore.slice(0, start - article.length))?.[0] ?? '';
+    /^(?:\d|end )/i.test(phrase) && hasDate(result)
+      ? (/\bthe\s+$/i.exec(textBefore)?.[0] ?? '')
+      : '';
+  const cue = findCue(textBefore.slice(0, start - article.length), phrase);
   const hasCue = cue !== '' || CUE_INSIDE_PATTERN.test(phrase);
   if (cue === '' && !/^(?:on|at|in)\b/i.test(phrase) && MODIFIER_BEFORE_PATTERN.test(textBefore)) {
     return null;

@@ -17,6 +17,7 @@ export interface SearchMatch {
 }
 
 export const MAX_SEARCH_QUERY_LENGTH = 100;
+export const SEARCH_PAGE_SIZE = 40;
 const EXCERPT_LEAD_LENGTH = 24;
 const EXCERPT_LENGTH = 140;
 

@@ -44,7 +44,7 @@ export function joinLines(...parts: string[]): string {
 
 function formatLinkTitle(url: string): string {
   const { host, path } = describeLink(url);
-  return collapseWhitespace(host + path);
+  return collapseWhitespace(host + path) || url;
 }
 
 /** Browsers send the address, without its scheme, as the title of a page that has none. */

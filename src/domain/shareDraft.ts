@@ -42,34 +42,43 @@ export interface SharedTask {
   subtasks: Pick<Subtask, 'title' | 'done'>[];
 }
 
+/** Text past this length cannot reach the notes, so a share of megabytes is never scanned. */
+const MAX_PARSED_LENGTH = 3 * MAX_NOTES_LENGTH;
 const MAX_RESERVED_URL_LENGTH = 2_000;
 
-/** Returns the longest start of `notes` within `maxLength` that ends between words and URLs. */
-function cutNotes(notes: string, maxLength: number): string {
-  const { head } = cutText(notes, maxLength);
-  const splitLink = findLinks(notes.slice(0, maxLength + 1)).find(
+/** Returns the longest start of `text` within `maxLength` that ends between words and URLs. */
+function cutAroundLinks(text: string, maxLength: number): string {
+  const { head } = cutText(text, maxLength);
+  const splitLink = findLinks(text.slice(0, maxLength + 1)).find(
     ({ start, end }) => start > 0 && start < head.length && end > head.length,
   );
   return splitLink ? head.slice(0, splitLink.start).trimEnd() : head;
 }
 
-/** Shortens `notes` to the limit. A URL on the last line is the text's source, so it is kept. */
-function fitNotes(notes: string): string {
-  if (notes.length <= MAX_NOTES_LENGTH) return notes;
+/** Shortens `text` to `maxLength`. A URL at its end is the text's source, so it is kept. */
+function fitText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
 
-  const lastLine = notes.slice(notes.lastIndexOf('\n') + 1).trim();
-  const isSourceUrl =
-    lastLine.length <= MAX_RESERVED_URL_LENGTH && findLinks(lastLine)[0]?.url === lastLine;
-  if (!isSourceUrl) return cutNotes(notes, MAX_NOTES_LENGTH);
-  return joinLines(cutNotes(notes, MAX_NOTES_LENGTH - lastLine.length - 1), lastLine);
+  const ending = text.slice(-MAX_RESERVED_URL_LENGTH);
+  const lastLink = findLinks(ending).at(-1);
+  if (lastLink?.end !== ending.length) return cutAroundLinks(text, maxLength);
+  return joinLines(cutAroundLinks(text, maxLength - lastLink.url.length - 1), lastLink.url);
 }
 
 /** Returns the initial state of the Share Sheet, or null when `content` is empty. */
 export function createShareDraft(content: SharedContent): ShareDraft | null {
-  const { title, notes } = parseSharedContent(content);
+  const text = content.text?.trim() ?? '';
+  const senderTitle = content.title?.trim() ?? '';
+  const parsedContent = {
+    text: fitText(text, MAX_PARSED_LENGTH),
+    title: fitText(senderTitle, MAX_PARSED_LENGTH),
+  };
+  const skippedLength =
+    text.length + senderTitle.length - parsedContent.text.length - parsedContent.title.length;
+  const { title, notes } = parseSharedContent(parsedContent);
   if (title === '') return null;
 
-  const fittedNotes = fitNotes(notes);
+  const fittedNotes = fitText(notes, MAX_NOTES_LENGTH);
   return {
     title,
     notes: fittedNotes,
@@ -77,7 +86,7 @@ export function createShareDraft(content: SharedContent): ShareDraft | null {
     dueAt: null,
     tagNames: [],
     listMode: 'notes',
-    omittedLength: notes.length - fittedNotes.length,
+    omittedLength: skippedLength + notes.length - fittedNotes.length,
   };
 }
 

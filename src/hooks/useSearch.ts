@@ -4,15 +4,13 @@ import { Keyboard } from 'react-native';
 
 import type { Session } from '@/db/database';
 import { type SearchResult, searchTasks } from '@/db/repositories/search';
-import { parseSearchTerms } from '@/domain/search';
+import { parseSearchTerms, SEARCH_PAGE_SIZE } from '@/domain/search';
 import type { Tag } from '@/domain/tag';
 import { selectTags } from '@/store/selectors';
 
 import { type QueryState, useDatabaseQuery } from './useDatabaseQuery';
 import { useOpenTask } from './useOpenTask';
 import { useAppSelector } from './useStore';
-
-const PAGE_SIZE = 40;
 
 interface SearchModel {
   query: string;
@@ -26,7 +24,7 @@ interface SearchModel {
 export function useSearch(): SearchModel {
   const tags = useAppSelector(selectTags);
   const openTask = useOpenTask();
-  const [{ query, limit }, setSearch] = useState({ query: '', limit: PAGE_SIZE });
+  const [{ query, limit }, setSearch] = useState({ query: '', limit: SEARCH_PAGE_SIZE });
 
   const result = useDatabaseQuery(
     useCallback(
@@ -43,10 +41,10 @@ export function useSearch(): SearchModel {
     query,
     result,
     tags,
-    changeQuery: (nextQuery) => setSearch({ query: nextQuery, limit: PAGE_SIZE }),
+    changeQuery: (nextQuery) => setSearch({ query: nextQuery, limit: SEARCH_PAGE_SIZE }),
     loadNextPage: () => {
       if (result.status !== 'ready' || result.data.matchCount <= limit) return;
-      setSearch((current) => ({ ...current, limit: limit + PAGE_SIZE }));
+      setSearch((current) => ({ ...current, limit: limit + SEARCH_PAGE_SIZE }));
     },
     openResult: (taskId) => {
       Keyboard.dismiss();
