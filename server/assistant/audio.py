@@ -13,6 +13,7 @@ from assistant.limits import MAX_AUDIO_SECONDS
 # A recorder that stops at MAX_AUDIO_SECONDS still writes its buffered frames.
 DURATION_TOLERANCE_SECONDS = 1.5
 SAMPLE_RATE = 8_000
+MAX_SAMPLE_RATE = 96_000
 WINDOW_SAMPLE_COUNT = SAMPLE_RATE // 50
 SILENCE_THRESHOLD_DBFS = -50
 # 100 ms: shorter than any word and longer than the click of a button.
@@ -59,6 +60,11 @@ def _decode_samples(container: av.container.InputContainer) -> "array[float]":
     resampler = av.AudioResampler(format="flt", layout="mono", rate=SAMPLE_RATE)
     samples = array("f")
     for frame in container.decode(audio=0):
+        # Resampling from the extreme rate of a corrupt header takes tens of seconds.
+        if not SAMPLE_RATE <= frame.sample_rate <= MAX_SAMPLE_RATE:
+            raise InvalidAudioError(
+                f"The sample rate must be {SAMPLE_RATE} to {MAX_SAMPLE_RATE} Hz."
+            )
         for mono_frame in resampler.resample(frame):
             samples.frombytes(bytes(mono_frame.planes[0])[: mono_frame.samples * samples.itemsize])
         if len(samples) / SAMPLE_RATE > MAX_AUDIO_SECONDS + DURATION_TOLERANCE_SECONDS:

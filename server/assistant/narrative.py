@@ -17,7 +17,7 @@ DESCRIBED_TASK_COUNT_PER_REASON = 3
 
 _REFERENCE_PATTERN = re.compile(r"\[task (-?\d+)\]", re.IGNORECASE)
 _LEVEL_CLAIM_PATTERN = re.compile(
-    r"\b(low|medium|high)[ -](?:burnout )?risk\b"
+    r"\b(low|medium|high) (?:burnout risk|risk of burnout)\b"
     r"|\brisk(?: level| of burnout)? is (low|medium|high)\b",
     re.IGNORECASE,
 )

@@ -18,8 +18,8 @@ class ClockSerializer(serializers.Serializer[Any]):
     now = InstantField(help_text="The device's current time, with a UTC offset.")
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if unknown_names := self.initial_data.keys() - self.fields.keys():
-            raise serializers.ValidationError(dict.fromkeys(unknown_names, "Unknown field."))
+        if self.initial_data.keys() - self.fields.keys():
+            raise serializers.ValidationError(f"The only fields are {', '.join(self.fields)}.")
         clock = UserClock(now=attrs.pop("now"), time_zone=attrs.pop("tz"))
         return {**attrs, "clock": clock}
 

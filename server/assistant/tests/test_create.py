@@ -115,7 +115,7 @@ def build_analyze_body(**task_overrides):
         (build_run_body(tz=["UTC"]), "tz"),
         (build_run_body(now="2027-01-11T09:00"), "now"),
         (build_run_body(now="9999-12-31T23:00Z"), "now"),
-        (build_run_body(notes="private"), "notes"),
+        (build_run_body(notes="private"), "non_field_errors"),
         (build_run_body(openTasks=[]), "openTasks"),
         (build_run_body("analyze"), "openTasks"),
         (

@@ -1,3 +1,6 @@
+import io
+import wave
+
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
@@ -11,6 +14,14 @@ from assistant.tests.builders import (
 )
 
 TONE = encode_tone()
+
+
+def encode_wav(*, sample_rate):
+    buffer = io.BytesIO()
+    with wave.open(buffer, "wb") as writer:
+        writer.setparams((1, 2, sample_rate, 0, "NONE", ""))
+        writer.writeframes(bytes(8_000))
+    return buffer.getvalue()
 
 
 def post_audio(client, audio=TONE):
@@ -111,10 +122,12 @@ def test_answers_an_empty_transcript_without_the_chat_model(premium_client, prov
         (lambda: TONE[:28], "M4A"),
         (lambda: b"not audio" * 100, "M4A"),
         (lambda: encode_tone(container_format="flac", codec="flac"), "M4A"),
+        (lambda: encode_wav(sample_rate=1_000_000_007), "sample rate"),
+        (lambda: encode_wav(sample_rate=1), "sample rate"),
         (lambda: encode_tone(seconds=65), "60 seconds"),
         (lambda: TONE + bytes(MAX_AUDIO_BYTE_COUNT), "bytes"),
     ],
-    ids=["empty", "header only", "text", "unlisted format", "too long", "too large"],
+    ids=["empty", "header only", "text", "flac", "high rate", "low rate", "too long", "too large"],
 )
 def test_rejects_unusable_audio(premium_client, provider, create_audio, expected_message):
     response = post_audio(premium_client, create_audio())
