@@ -10,7 +10,7 @@ export interface PickedFile {
 /** Files that leave or enter the app through system dialogs. */
 export interface FileExchange {
   /**
-   * Offers `json` as `fileName` in the system share sheet and removes the temporary file. Resolves
+   * Offers `json` as `fileName` in the system share sheet, then removes the temporary file. Resolves
    * when the sheet closes; the OS does not report whether the user saved the file.
    */
   shareJsonFile(fileName: string, json: string): Promise<void>;
