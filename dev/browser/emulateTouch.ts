@@ -1,0 +1,58 @@
+import { MOTION } from '@/constants/theme';
+
+const STYLES = `
+  [style*='touch-action'] { touch-action: manipulation !important; }
+  * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
+  html, body { overscroll-behavior: none; }
+  input, textarea { outline: none; }
+`;
+
+/** Whether `element` or an ancestor would scroll for a finger that moves by `deltaX`, `deltaY`. */
+function canScroll(element: Element | null, deltaX: number, deltaY: number): boolean {
+  if (!element) return false;
+  const { overflowX, overflowY } = getComputedStyle(element);
+  const [overflow, delta, offset, range] =
+    Math.abs(deltaX) > Math.abs(deltaY)
+      ? [overflowX, deltaX, element.scrollLeft, element.scrollWidth - element.clientWidth]
+      : [overflowY, deltaY, element.scrollTop, element.scrollHeight - element.clientHeight];
+  const hasRoom = delta > 0 ? offset > 0 : offset < range - 1;
+  const isScrollable = overflow === 'auto' || overflow === 'scroll';
+  return (isScrollable && hasRoom) || canScroll(element.parentElement, deltaX, deltaY);
+}
+
+/**
+ * Divides touches between scrolling and gestures as a phone does. In a browser, a gesture detector
+ * blocks all scrolling under it, and a scroll cancels every gesture. Here a touch scrolls unless it
+ * began with a long press or nothing can scroll in its direction.
+ */
+export function emulateTouch(): void {
+  document.head.insertAdjacentHTML('beforeend', `<style>${STYLES}</style>`);
+
+  document.addEventListener(
+    'touchstart',
+    ({ target, touches: [start], timeStamp: startTime }) => {
+      if (!start || !(target instanceof Element)) return;
+      let isGesture: boolean | undefined;
+
+      const handleMove = (event: Event): void => {
+        const { clientX, clientY } = (event as TouchEvent).touches[0] ?? start;
+        isGesture ??=
+          event.timeStamp - startTime >= MOTION.longPressMs ||
+          !canScroll(target, clientX - start.clientX, clientY - start.clientY);
+        if (isGesture && event.cancelable) event.preventDefault();
+      };
+
+      // The listeners are on the target, which keeps receiving its touch after a list unmounts it.
+      const controller = new AbortController();
+      const options = { passive: false, signal: controller.signal };
+      target.addEventListener('touchmove', handleMove, options);
+      target.addEventListener('touchend', () => controller.abort(), options);
+      target.addEventListener('touchcancel', () => controller.abort(), options);
+    },
+    { capture: true, passive: false },
+  );
+
+  document.addEventListener('contextmenu', (event) => {
+    if (event.pointerType === 'touch') event.preventDefault();
+  });
+}

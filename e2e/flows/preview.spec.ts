@@ -1,0 +1,23 @@
+import { expect, test } from '../fixtures';
+
+test('keeps the board and its reminders across a restart', async ({ app, page }) => {
+  await app.open({ board: 'sample' });
+  const countReminders = () => app.dev.evaluate((dev) => dev.scheduler.getArmed().length);
+  await expect.poll(countReminders).toBeGreaterThan(0);
+  const reminderCount = await countReminders();
+
+  await app.restart();
+
+  await expect(page.getByText('Call the dentist')).toBeVisible();
+  expect(await countReminders()).toBe(reminderCount);
+});
+
+test('loads the sample board from the dev menu', async ({ app, page, previewServer }) => {
+  await app.open();
+  await page.goto(previewServer.url);
+
+  await page.getByRole('button', { name: 'Dev menu' }).tap();
+  await page.getByRole('button', { name: 'Sample' }).tap();
+
+  await expect(page.getByText('Call the dentist')).toBeVisible();
+});
