@@ -90,15 +90,8 @@ async def open_provider() -> AsyncIterator[Provider]:
 
     Provider errors can quote the prompt, so only their class and status code are logged.
     """
-    # An async client is bound to one event loop, so only the costly TLS context is shared.
-    client = openai.AsyncOpenAI(
-        base_url=settings.AI_BASE_URL,
-        api_key=settings.AI_API_KEY,
-        max_retries=0,
-        http_client=openai.DefaultAsyncHttpxClient(verify=_get_tls_context()),
-    )
     try:
-        async with client, asyncio.timeout(settings.AI_TIMEOUT_SECONDS):
+        async with _create_client() as client, asyncio.timeout(settings.AI_TIMEOUT_SECONDS):
             yield Provider(client)
     except (TimeoutError, openai.APITimeoutError):
         logger.warning("provider_timeout")
@@ -108,6 +101,22 @@ async def open_provider() -> AsyncIterator[Provider]:
         fields = {"type": type(error).__name__, "status": status_code}
         logger.error("provider_unavailable", extra={"fields": fields})
         raise ProviderUnavailableError from None
+
+
+def preload_provider_client() -> None:
+    """Trigger the SDK's lazy imports, which would block the event loop in the first request."""
+    client = _create_client()
+    _ = client.chat.completions, client.audio.transcriptions
+
+
+def _create_client() -> openai.AsyncOpenAI:
+    # An async client is bound to one event loop, so only the costly TLS context is shared.
+    return openai.AsyncOpenAI(
+        base_url=settings.AI_BASE_URL,
+        api_key=settings.AI_API_KEY,
+        max_retries=0,
+        http_client=openai.DefaultAsyncHttpxClient(verify=_get_tls_context()),
+    )
 
 
 async def _read_content(

@@ -1,7 +1,7 @@
 """The assistant's operations. None of them uses the database or stores its input."""
 
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 
 from assistant import prompts
 from assistant.model_output import (
@@ -12,7 +12,7 @@ from assistant.model_output import (
 from assistant.narrative import build_report, describe_facts
 from assistant.progress import ProgressReporter
 from assistant.proposals import build_plan, build_task_list
-from assistant.provider import open_provider
+from assistant.provider import OutputT, open_provider
 from assistant.types import (
     Mode,
     Proposal,
@@ -41,24 +41,14 @@ async def run_assistant(
 
 
 async def propose_tasks(*, prompt: str, clock: UserClock, progress: ProgressReporter) -> Proposal:
-    async with open_provider() as provider:
-        output = await provider.generate_output(
-            CreateOutput,
-            instructions=prompts.CREATE_INSTRUCTIONS,
-            user_input=prompts.describe_request(prompt, clock),
-            progress=progress,
-        )
+    user_input = prompts.describe_request(prompt, clock)
+    output = await _generate_output(CreateOutput, prompts.CREATE_INSTRUCTIONS, user_input, progress)
     return build_task_list(output, clock)
 
 
 async def propose_plan(*, prompt: str, clock: UserClock, progress: ProgressReporter) -> Proposal:
-    async with open_provider() as provider:
-        output = await provider.generate_output(
-            PlanOutput,
-            instructions=prompts.PLAN_INSTRUCTIONS,
-            user_input=prompts.describe_request(prompt, clock),
-            progress=progress,
-        )
+    user_input = prompts.describe_request(prompt, clock)
+    output = await _generate_output(PlanOutput, prompts.PLAN_INSTRUCTIONS, user_input, progress)
     return build_plan(output, clock)
 
 
@@ -68,15 +58,24 @@ async def create_report(
     analysis = await asyncio.to_thread(
         analyze_workload, open_tasks, now=clock.now, time_zone=clock.time_zone
     )
-    async with open_provider() as provider:
-        output = await provider.generate_output(
-            AnalysisOutput,
-            instructions=prompts.ANALYZE_INSTRUCTIONS,
-            user_input={
-                "today": prompts.describe_date(clock.today),
-                "facts": describe_facts(analysis),
-                "question": question,
-            },
-            progress=progress,
-        )
+    user_input = {
+        "today": prompts.describe_date(clock.today),
+        "facts": describe_facts(analysis),
+        "question": question,
+    }
+    output = await _generate_output(
+        AnalysisOutput, prompts.ANALYZE_INSTRUCTIONS, user_input, progress
+    )
     return build_report(analysis, output)
+
+
+async def _generate_output(
+    output_type: type[OutputT],
+    instructions: str,
+    user_input: Mapping[str, object],
+    progress: ProgressReporter,
+) -> OutputT:
+    async with open_provider() as provider:
+        return await provider.generate_output(
+            output_type, instructions=instructions, user_input=user_input, progress=progress
+        )
