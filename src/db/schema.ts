@@ -1,5 +1,5 @@
 // The typed view of the tables. Constraints and indexes are declared in migrations/.
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { REMINDER_OFFSETS } from '@/domain/reminders';
 import { PRIORITIES, REPEAT_FREQUENCIES, TASK_SOURCES, TASK_STATUSES } from '@/domain/task';
@@ -26,7 +26,7 @@ export const tasks = sqliteTable('tasks', {
   priority: text('priority', { enum: PRIORITIES }).notNull(),
   dueAt: text('due_at'),
   categoryId: text('category_id'),
-  sortIndex: real('sort_index').notNull(),
+  sortIndex: integer('sort_index').notNull(),
   createdAt: text('created_at').notNull(),
   updatedAt: text('updated_at').notNull(),
   completedAt: text('completed_at'),
@@ -43,7 +43,7 @@ export const subtasks = sqliteTable('subtasks', {
   taskId: text('task_id').notNull(),
   title: text('title').notNull(),
   done: integer('done', { mode: 'boolean' }).notNull(),
-  sortIndex: real('sort_index').notNull(),
+  sortIndex: integer('sort_index').notNull(),
 });
 
 export const taskTags = sqliteTable('task_tags', {

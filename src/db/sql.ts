@@ -1,9 +1,55 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+// Rows cross the driver as JSON: one parameter or cell costs far less than one per column, both in
+// the query builder and on the phone's native bridge.
+import { type Column, getTableColumns, getTableName, type SQL, sql, type Table } from 'drizzle-orm';
 
-/** SQLite allows 32,766 parameters per statement; the widest table has 18 columns. */
-const ROWS_PER_STATEMENT = 500;
+import type { Session } from './database';
 
-/** Calls `insert` for successive chunks of `rows`, and not at all when `rows` is empty. */
+/** Bounds the size of one JSON parameter. */
+const ROWS_PER_STATEMENT = 1_000;
+
+/** Inserts `rows`. With `shouldUpsert`, a row whose `id` exists is updated in place. */
+export async function insertRows<RowTable extends Table>(
+  session: Session,
+  table: RowTable,
+  rows: readonly RowTable['$inferSelect'][],
+  { shouldUpsert = false } = {},
+): Promise<void> {
+  const columns = Object.entries<Column>(getTableColumns(table));
+  const fields = columns.map(([field]) => field);
+  const names = columns.map(([, column]) => column.name);
+  const values = fields.map((field) => `value ->> '${field}'`);
+  const assignments = names
+    .filter((name) => name !== 'id')
+    .map((name) => `${name} = excluded.${name}`);
+
+  const insert = sql.raw(`INSERT INTO ${getTableName(table)} (${names}) SELECT ${values}`);
+  // SQLite's parser needs a WHERE clause between SELECT and ON CONFLICT.
+  const upsert = sql.raw(
+    shouldUpsert ? `WHERE TRUE ON CONFLICT (id) DO UPDATE SET ${assignments}` : '',
+  );
+
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const json = JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT), fields);
+    await session.run(sql`${insert} FROM json_each(${json}) ${upsert}`);
+  }
+}
+
+/** Returns the arguments of a `json_object` call that has one key per field of `table`. */
+export function getJsonObjectArguments(table: Table): string {
+  return Object.entries<Column>(getTableColumns(table))
+    .map(([field, { name, dataType }]) => {
+      const column = `${getTableName(table)}.${name}`;
+      const value = dataType === 'boolean' ? `json(iif(${column}, 'true', 'false'))` : column;
+      return `'${field}', ${value}`;
+    })
+    .join(', ');
+}
+
+/** Returns `column IN (values)` with a single parameter, so `values` can have any length. */
+export function isIn(column: Column, values: readonly string[]): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
 export async function insertInChunks<Row>(
   rows: readonly Row[],
   insert: (chunk: Row[]) => PromiseLike<unknown>,
@@ -11,9 +57,4 @@ export async function insertInChunks<Row>(
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     await insert(rows.slice(start, start + ROWS_PER_STATEMENT));
   }
-}
-
-/** Returns `column IN (values)` with a single parameter, so `values` can have any length. */
-export function isIn(column: SQLWrapper, values: readonly string[]): SQL {
-  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }

@@ -10,10 +10,8 @@ export interface Neighbors {
   nextTaskId: string | null;
 }
 
-export const SORT_INDEX_STEP = 1024;
-
-/** A smaller gap triggers renumbering, long before floating-point precision runs out. */
-const MIN_SORT_INDEX_GAP = 1e-4;
+/** Sort indexes are integers. This spacing takes 20 drops into one gap before renumbering. */
+export const SORT_INDEX_STEP = 2 ** 20;
 
 /** Orders a column as SQL's `ORDER BY sort_index, id` does. */
 export function compareSortKeys(left: SortKey, right: SortKey): number {
@@ -26,7 +24,7 @@ export function compareSortKeys(left: SortKey, right: SortKey): number {
 export function getSortIndexBetween(lower: number | null, upper: number | null): number | null {
   if (lower === null) return upper === null ? 0 : upper - SORT_INDEX_STEP;
   if (upper === null) return lower + SORT_INDEX_STEP;
-  return upper - lower < MIN_SORT_INDEX_GAP ? null : (lower + upper) / 2;
+  return upper - lower < 2 ? null : Math.floor((lower + upper) / 2);
 }
 
 /** Returns the neighbours of `taskId` once it is at `index` among the other `visibleTasks`. */

@@ -36,7 +36,9 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function createTextSchema(fieldLabel: string, maxLength: number): z.ZodString {
   return z
     .string()
-    .max(maxLength, `Keep the ${fieldLabel} to ${formatCount(maxLength, 'character')} or fewer.`);
+    .max(maxLength, {
+      error: () => `Keep the ${fieldLabel} to ${formatCount(maxLength, 'character')} or fewer.`,
+    });
 }
 
 /** Returns a schema for trimmed, non-empty user text. */

@@ -19,7 +19,7 @@ CREATE TABLE tasks (
   priority TEXT NOT NULL CHECK (priority IN ('high', 'medium', 'low')),
   due_at TEXT,
   category_id TEXT REFERENCES categories (id) ON DELETE SET NULL,
-  sort_index REAL NOT NULL,
+  sort_index INTEGER NOT NULL,
   created_at TEXT NOT NULL,
   updated_at TEXT NOT NULL,
   completed_at TEXT,
@@ -40,7 +40,7 @@ CREATE TABLE subtasks (
   id TEXT NOT NULL,
   title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 200),
   done INTEGER NOT NULL CHECK (done IN (0, 1)),
-  sort_index REAL NOT NULL,
+  sort_index INTEGER NOT NULL,
   PRIMARY KEY (task_id, id)
 ) STRICT, WITHOUT ROWID;
 

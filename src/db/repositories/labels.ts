@@ -8,7 +8,7 @@ import { normalizeName } from '@/domain/text';
 
 import type { Session } from '../database';
 import { categories, tags } from '../schema';
-import { insertInChunks, isIn } from '../sql';
+import { insertRows, isIn } from '../sql';
 
 /** Returns every tag and category, in order of creation. */
 export async function findLabels(session: Session): Promise<Labels> {
@@ -31,12 +31,8 @@ function addNormalizedName<Label extends Tag | Category>(
 }
 
 export async function insertLabels(session: Session, labels: Labels): Promise<void> {
-  await insertInChunks(labels.tags.map(addNormalizedName), (rows) =>
-    session.insert(tags).values(rows),
-  );
-  await insertInChunks(labels.categories.map(addNormalizedName), (rows) =>
-    session.insert(categories).values(rows),
-  );
+  await insertRows(session, tags, labels.tags.map(addNormalizedName));
+  await insertRows(session, categories, labels.categories.map(addNormalizedName));
 }
 
 /** Deletes `labels` and removes them from their tasks. */

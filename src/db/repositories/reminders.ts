@@ -5,7 +5,7 @@ import { REMINDER_LEAD_TIMES_MS } from '@/domain/reminders';
 
 import type { Session } from '../database';
 import { reminders, tasks } from '../schema';
-import { insertInChunks, isIn } from '../sql';
+import { insertRows, isIn } from '../sql';
 
 /** A literal, not a parameter, so that SQLite can use the partial index on open tasks. */
 const IS_OPEN = sql`status != 'done'`;
@@ -65,8 +65,9 @@ export async function saveReminders(
     .from(tasks)
     .where(isIn(tasks.id, taskIds));
   const existingTaskIds = new Set(taskRows.map((row) => row.id));
-  await insertInChunks(
+  await insertRows(
+    session,
+    reminders,
     scheduled.filter(({ taskId }) => taskId === null || existingTaskIds.has(taskId)),
-    (rows) => session.insert(reminders).values(rows),
   );
 }

@@ -1,44 +1,36 @@
-import { and, count, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { BoardFilter } from '@/domain/boardFilter';
-import { type Subtask, type Task, TASK_STATUSES } from '@/domain/task';
+import { type Task, TASK_STATUSES } from '@/domain/task';
 import type { SortKey } from '@/domain/taskOrder';
 
 import type { Session } from '../database';
-import { taskDependencies, tasks, taskTags } from '../schema';
-import { isIn } from '../sql';
+import { subtasks, taskDependencies, tasks, taskTags } from '../schema';
+import { getJsonObjectArguments, isIn } from '../sql';
 
-function selectJsonArray<Item>(subquery: string): SQL<Item[]> {
-  return sql.raw(`(${subquery})`).mapWith((json: string): Item[] => JSON.parse(json));
-}
-
-/** A task with its related rows, in one query. */
-const TASK_SELECTION = {
-  ...getTableColumns(tasks),
-  tagIds: selectJsonArray<string>(
-    'SELECT json_group_array(t.tag_id ORDER BY t.sort_index) FROM task_tags t WHERE t.task_id = tasks.id',
-  ),
-  dependsOn: selectJsonArray<string>(
-    'SELECT json_group_array(d.depends_on_id ORDER BY d.sort_index) FROM task_dependencies d WHERE d.task_id = tasks.id',
-  ),
-  subtasks: selectJsonArray<Subtask>(
-    `SELECT json_group_array(json_object(
-       'id', s.id, 'taskId', s.task_id, 'title', s.title,
-       'done', json(iif(s.done, 'true', 'false')), 'sortIndex', s.sort_index
-     ) ORDER BY s.sort_index, s.id) FROM subtasks s WHERE s.task_id = tasks.id`,
-  ),
-};
+/** A `Task` with its related rows, as one JSON value. A subquery's result needs `json()` to nest. */
+const TASK_JSON = sql.raw(`json_object(
+  ${getJsonObjectArguments(tasks)},
+  'tagIds', json((SELECT json_group_array(tag_id ORDER BY task_tags.sort_index)
+    FROM task_tags WHERE task_id = tasks.id)),
+  'dependsOn', json((SELECT json_group_array(depends_on_id ORDER BY task_dependencies.sort_index)
+    FROM task_dependencies WHERE task_id = tasks.id)),
+  'subtasks', json((SELECT json_group_array(
+      json_object(${getJsonObjectArguments(subtasks)}) ORDER BY subtasks.sort_index, subtasks.id)
+    FROM subtasks WHERE task_id = tasks.id)))`);
 
 const NO_LIMIT = -1;
 
 /** Returns the tasks that satisfy `condition`, ordered by column and position. */
-export function findTasks(session: Session, condition?: SQL, limit = NO_LIMIT): Promise<Task[]> {
-  return session
-    .select(TASK_SELECTION)
-    .from(tasks)
-    .where(condition)
-    .orderBy(tasks.status, tasks.sortIndex, tasks.id)
-    .limit(limit);
+export async function findTasks(
+  session: Session,
+  condition: SQL = sql`TRUE`,
+  limit = NO_LIMIT,
+): Promise<Task[]> {
+  const rows = await session.values<[string]>(
+    sql`SELECT ${TASK_JSON} FROM tasks WHERE ${condition} ORDER BY status, sort_index, id LIMIT ${limit}`,
+  );
+  return rows.map(([json]): Task => JSON.parse(json));
 }
 
 export async function findTask(session: Session, taskId: string): Promise<Task | null> {

@@ -1,22 +1,13 @@
-import { getTableColumns, sql } from 'drizzle-orm';
-
 import type { Task, TaskChange } from '@/domain/task';
 import { foldText } from '@/domain/text';
 
 import type { Session } from '../database';
 import { subtasks, taskDependencies, tasks, taskSearch, taskTags } from '../schema';
-import { insertInChunks, isIn } from '../sql';
+import { insertRows, isIn } from '../sql';
 
 type Upsert = TaskChange & { after: Task };
 
 type ChildTable = typeof subtasks | typeof taskTags | typeof taskDependencies | typeof taskSearch;
-
-/** The `SET` clause of an upsert: every column but the primary key takes the new value. */
-const UPSERT_ASSIGNMENTS = Object.fromEntries(
-  Object.entries(getTableColumns(tasks))
-    .filter(([, column]) => !column.primary)
-    .map(([field, column]) => [field, sql.raw(`excluded.${column.name}`)]),
-);
 
 /** Stores `changes`, each for a different task. The caller holds a transaction. */
 export async function writeTaskChanges(
@@ -27,13 +18,11 @@ export async function writeTaskChanges(
   if (deletedIds.length > 0) await session.delete(tasks).where(isIn(tasks.id, deletedIds));
 
   const upserts = changes.filter((change): change is Upsert => change.after !== null);
-  await insertInChunks(
+  await insertRows(
+    session,
+    tasks,
     upserts.map(({ after }) => after),
-    (rows) =>
-      session
-        .insert(tasks)
-        .values(rows)
-        .onConflictDoUpdate({ target: tasks.id, set: UPSERT_ASSIGNMENTS }),
+    { shouldUpsert: true },
   );
 
   const getChanged = (...fields: (keyof Task)[]): Upsert[] =>
@@ -58,13 +47,14 @@ async function replaceChildRows<Table extends ChildTable>(
   session: Session,
   table: Table,
   upserts: readonly Upsert[],
-  getRows: (task: Task) => Table['$inferInsert'][],
+  getRows: (task: Task) => Table['$inferSelect'][],
 ): Promise<void> {
   const existingIds = upserts.flatMap(({ before }) => before?.id ?? []);
   if (existingIds.length > 0) await session.delete(table).where(isIn(table.taskId, existingIds));
-  await insertInChunks(
+  await insertRows(
+    session,
+    table,
     upserts.flatMap(({ after }) => getRows(after)),
-    (rows) => session.insert(table).values(rows),
   );
 }
 
