@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { TestOptions } from './createTestStore';
 import { connectPremiumServer } from './premium';
@@ -14,4 +14,10 @@ export async function renderPremiumApp({
   await waitFor(() => expect(services.billing.finishedReceipts).not.toEqual([]));
   await app.navigate('Tabs', { screen: 'Assistant' });
   return { ...app, server };
+}
+
+/** Types `prompt` on the Assistant tab and presses Send. */
+export async function sendPrompt(prompt: string): Promise<void> {
+  await fireEvent.changeText(screen.getByLabelText('Request'), prompt);
+  await fireEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
