@@ -40,6 +40,7 @@ export async function startBackend({
     PYTHONPATH: [SERVER_DIRECTORY, DEV_SERVER_DIRECTORY].join(path.delimiter),
     DATABASE_URL: databaseUrl,
     STAND_IN_PROVIDER_PORT: String(providerPort),
+    UVICORN_LOG_LEVEL: 'warning',
     ...environment,
   };
   await Promise.all([findFreePort(serverPort), findFreePort(providerPort)]);

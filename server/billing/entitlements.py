@@ -23,12 +23,13 @@ class EntitlementSummary:
 def verify_entitlement(*, install_pk: UUID, store: Store, receipt: str) -> EntitlementSummary:
     """Verify `receipt` with its store, link its subscription to the install and summarize it."""
     state = get_verifier(store).verify_receipt(receipt)
-    subscription = save_subscription_state(store=store, state=state)
     now = timezone.now()
-    return _summarize_entitlement(_link_subscription(install_pk, subscription, now), now)
+    with transaction.atomic():
+        subscription = save_subscription_state(store=store, state=state)
+        entitlement = _link_subscription(install_pk, subscription, now)
+    return _summarize_entitlement(entitlement, now)
 
 
-@transaction.atomic
 def _link_subscription(install_pk: UUID, subscription: Subscription, now: datetime) -> Entitlement:
     entitlement, _ = Entitlement.objects.select_for_update().get_or_create(
         install=get_install(install_pk), defaults={"subscription": subscription}

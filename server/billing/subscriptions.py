@@ -12,7 +12,7 @@ def refresh_subscription(*, store: Store, store_id: str) -> Subscription:
     return save_subscription_state(store=store, state=get_verifier(store).fetch_state(store_id))
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def save_subscription_state(*, store: Store, state: SubscriptionState) -> Subscription:
     """Store `state` unless a later observation is already stored, and return the subscription."""
     subscription, _ = Subscription.objects.select_for_update().get_or_create(

@@ -41,7 +41,7 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
     pool={
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", default=8),
-        "timeout": 3,
+        "timeout": env.float("DATABASE_POOL_TIMEOUT_SECONDS", default=10),
         # Bounds the pool's exponential backoff, so that it reconnects soon after an outage.
         "reconnect_timeout": 3,
     },

@@ -113,6 +113,7 @@ class Deployment:
             "SECRET_KEY": secrets.token_urlsafe(50),
             "ALLOWED_HOSTS": "127.0.0.1",
             "DATABASE_URL": f"postgres://postgres@127.0.0.1:{self.postgresql.port}/postgres",
+            "DATABASE_POOL_TIMEOUT_SECONDS": "2",
             "REDIS_URL": f"redis://127.0.0.1:{self.redis.port}/0",
             "AI_BASE_URL": self.provider.url_for("/v1"),
             "AI_DAILY_QUOTA": "1000000",
