@@ -54,7 +54,7 @@ export function useSettingsScreen(): SettingsScreenModel {
     const isConfirmed = await confirm({
       title: 'Delete all data?',
       message:
-        'Your tasks, tags, categories, reminders, assistant history and settings will be erased from this phone. This can’t be undone.\n\nA Premium subscription stays active.',
+        'This erases your tasks, reminders, history and settings, and can’t be undone. A Premium subscription stays active.',
       confirmLabel: 'Delete everything',
       isDestructive: true,
     });

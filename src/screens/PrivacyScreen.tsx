@@ -53,12 +53,12 @@ export function PrivacyScreen(): ReactNode {
         </ListGroup>
       </Section>
 
-      <Section title="What is sent, only when you ask">
+      <Section title="What can leave your phone">
         <ListGroup>
           <PrivacyFact
             icon="sparkles"
             title="Assistant requests"
-            text="Your request, the time and your time zone go to the Lanewise server, which passes them to an AI service for the answer. The server doesn’t store or log them."
+            text="Only when you ask, your request, the time and your time zone go to the Lanewise server, which passes them to an AI service. The Lanewise server doesn’t store or log them."
           />
           <PrivacyFact
             icon="pulse"
@@ -68,7 +68,7 @@ export function PrivacyScreen(): ReactNode {
           <PrivacyFact
             icon="mic"
             title="Voice"
-            text="Your recording is sent to be turned into text, then deleted from your phone and the server. No task goes with it, unless you ask for a workload analysis."
+            text="Your recording is sent the same way to be turned into text, then deleted from your phone and the Lanewise server. No task goes with it, unless you ask for a workload analysis."
           />
           <PrivacyFact
             icon="card"

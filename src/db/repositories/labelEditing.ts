@@ -7,7 +7,7 @@ import { normalizeName } from '@/domain/text';
 
 import type { Session } from '../database';
 import { categories, tags, tasks, taskTags } from '../schema';
-import { insertInChunks, isIn } from '../sql';
+import { insertRows, isIn } from '../sql';
 
 /** Returns the number of tasks, Done included, by label id. An unused label has no entry. */
 export async function countLabelUses(
@@ -23,19 +23,13 @@ export async function countLabelUses(
 }
 
 export async function upsertTag(session: Session, { id, name, color }: Tag): Promise<void> {
-  const values = { name, normalizedName: normalizeName(name), color };
-  await session
-    .insert(tags)
-    .values({ id, ...values })
-    .onConflictDoUpdate({ target: tags.id, set: values });
+  const row = { id, name, normalizedName: normalizeName(name), color };
+  await insertRows(session, tags, [row], { shouldUpsert: true });
 }
 
 export async function upsertCategory(session: Session, { id, name }: Category): Promise<void> {
-  const values = { name, normalizedName: normalizeName(name) };
-  await session
-    .insert(categories)
-    .values({ id, ...values })
-    .onConflictDoUpdate({ target: categories.id, set: values });
+  const row = { id, name, normalizedName: normalizeName(name) };
+  await insertRows(session, categories, [row], { shouldUpsert: true });
 }
 
 /** Deletes the tag and takes it off its tasks. Returns null when `id` does not exist. */
@@ -68,8 +62,10 @@ export async function deleteCategory(session: Session, id: string): Promise<Dele
 export async function restoreLabel(session: Session, label: DeletedLabel): Promise<void> {
   if (label.kind === 'tag') {
     await upsertTag(session, label);
-    await insertInChunks(label.links, (links) =>
-      session.insert(taskTags).values(links.map((link) => ({ ...link, tagId: label.id }))),
+    await insertRows(
+      session,
+      taskTags,
+      label.links.map((link) => ({ ...link, tagId: label.id })),
     );
   } else {
     await upsertCategory(session, label);
