@@ -23,6 +23,10 @@ const LIGHT_COLORS = {
   warningTint: '#FFF1D6',
   danger: '#BC2C1F',
   dangerTint: '#FDE9E6',
+  /** Chart fills. Like `accent`, they are never used for text. */
+  successGraphic: '#2ECC71',
+  warningGraphic: '#F39C12',
+  dangerGraphic: '#E74C3C',
   /** Translucent fill of a neutral control, visible on every surface. */
   control: '#2A45600F',
   /** The unfilled part of a switch. */
@@ -55,6 +59,9 @@ const DARK_COLORS: Colors = {
   warningTint: '#3A2C11',
   danger: '#FF8878',
   dangerTint: '#41201C',
+  successGraphic: '#2ECC71',
+  warningGraphic: '#F39C12',
+  dangerGraphic: '#FF8878',
   control: '#DCE8F512',
   track: '#44484E',
   thumb: '#383C41',
