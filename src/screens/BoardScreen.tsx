@@ -1,93 +1,100 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { CardButton } from '@/components/Board/CardButton';
-import { ColumnHeader } from '@/components/Board/ColumnHeader';
+import { BoardColumns } from '@/components/Board/BoardColumns';
+import { BoardControls } from '@/components/Board/BoardControls';
+import { BoardHeader } from '@/components/Board/BoardHeader';
+import { PriorityFilterSheet, SortSheet } from '@/components/Board/BoardSheets';
+import { CardMenu } from '@/components/Board/CardMenu';
+import { DoneCheck } from '@/components/Board/DoneCheck';
 import { EmptyBoard } from '@/components/Board/EmptyBoard';
 import { FilterBar } from '@/components/Board/FilterBar';
-import { IconButton, LargeHeader, Screen } from '@/components/ui';
-import { getBoardLayout } from '@/domain/boardLayout';
+import { EmptyState, Screen } from '@/components/ui';
+import { BOTTOM_CONTROLS_HEIGHT } from '@/constants/layout';
 import { useBoard } from '@/hooks/useBoard';
-import { useTheme } from '@/theme';
+import { createStyleHook } from '@/theme';
 
 import { QuickAddComposer } from './QuickAddComposer';
 import { ReminderBanner } from './ReminderBanner';
 
 export function BoardScreen(): ReactNode {
+  const styles = useStyles();
   const board = useBoard();
-  const { colors } = useTheme();
-  const { width } = useWindowDimensions();
-  const layout = getBoardLayout(width, width < 768);
-  const search = (
-    <IconButton icon="search" label="Search" variant="tinted" onPress={board.openSearch} />
+  const { content, filter, overlay, overlayStatus } = board;
+
+  const header = (
+    <BoardHeader
+      filter={filter}
+      dueCounts={board.dueCounts}
+      onToggleDue={board.toggleDue}
+      onClearFilter={board.clearFilter}
+      onSearch={content === 'empty' ? undefined : board.openSearch}
+    />
   );
 
   return (
-    <Screen
-      isFullWidth
-      isKeyboardAvoiding={false}
-      header={<LargeHeader title="Board" actions={search} />}
-    >
-      <ReminderBanner style={{ marginHorizontal: 16, marginBottom: 8 }} />
-      {board.hasTasks ? (
-        <>
-          <FilterBar
-            filter={board.filter}
-            tags={board.tags}
-            onToggleTag={board.toggleTag}
-            onOpenPriorities={board.clearFilter}
-            onClear={board.clearFilter}
-          />
-          <ScrollView
-            horizontal
-            snapToOffsets={layout.snapOffsets}
-            contentContainerStyle={{ gap: 10, paddingHorizontal: 16 }}
-          >
-            {board.columns.map(({ status, tasks, taskCount }) => (
-              <View
-                key={status}
-                testID={`column-${status}`}
-                style={{
-                  width: layout.columnWidth,
-                  borderRadius: 16,
-                  backgroundColor: colors.column,
-                }}
-              >
-                <ColumnHeader
-                  status={status}
-                  taskCount={taskCount}
-                  isStacked={false}
-                  onAddTask={board.addTask}
-                  onOpenMenu={board.addTask}
-                />
-                <FlashList
-                  data={tasks}
-                  keyExtractor={(task) => task.id}
-                  renderItem={({ item }) => (
-                    <CardButton {...board.getCardContent(item)} onOpen={board.openTask} />
-                  )}
-                />
-              </View>
-            ))}
-          </ScrollView>
-        </>
-      ) : (
+    <Screen isFullWidth isKeyboardAvoiding={false} header={header}>
+      <ReminderBanner style={styles.banner} />
+      {content === 'empty' ? (
         <EmptyBoard onAddTask={board.addTask} />
+      ) : (
+        <FilterBar
+          filter={filter}
+          tags={board.tags}
+          onToggleTag={board.toggleTag}
+          onToggleDue={board.toggleDue}
+          onOpenPriorities={board.openPriorityFilter}
+        />
       )}
-      <IconButton
-        icon="add"
-        label="Quick add"
-        variant="primary"
-        size={56}
-        onPress={() => board.setIsQuickAddOpen(true)}
-        style={{ position: 'absolute', right: 16, bottom: 12 }}
+      {content === 'noMatches' && (
+        <ScrollView contentContainerStyle={styles.noMatches}>
+          <EmptyState
+            illustration="filter"
+            title="No tasks match filters — clear filters."
+            action={{ label: 'Clear filters', onPress: board.clearFilter }}
+          />
+        </ScrollView>
+      )}
+      {content === 'columns' ? (
+        <BoardColumns
+          columns={board.columns}
+          filter={filter}
+          hasDragHint={board.hasDragHint}
+          actions={board.cardActions}
+          getCardContent={board.getCardContent}
+          onAddTask={board.addTask}
+          onQuickAdd={board.openQuickAdd}
+          onOpenColumnMenu={board.openSortMenu}
+          onLoadMoreDone={board.loadMoreDone}
+        />
+      ) : (
+        <BoardControls onQuickAdd={() => board.openQuickAdd('todo')} />
+      )}
+      {board.completionCount > 0 && <DoneCheck key={board.completionCount} />}
+
+      {board.cardMenu && <CardMenu {...board.cardMenu} />}
+      <SortSheet
+        isOpen={overlay === 'sort'}
+        status={overlayStatus}
+        onSort={board.sortTasks}
+        onClose={board.closeOverlay}
+      />
+      <PriorityFilterSheet
+        isOpen={overlay === 'priorityFilter'}
+        priorities={filter.priorities}
+        onToggle={board.togglePriority}
+        onClose={board.closeOverlay}
       />
       <QuickAddComposer
-        isOpen={board.isQuickAddOpen}
-        status="todo"
-        onClose={() => board.setIsQuickAddOpen(false)}
+        isOpen={overlay === 'quickAdd'}
+        status={overlayStatus}
+        onClose={board.closeOverlay}
       />
     </Screen>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  noMatches: { flexGrow: 1, paddingBottom: BOTTOM_CONTROLS_HEIGHT },
+}));

@@ -2,17 +2,19 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Chip, PRIORITY_LABELS } from '@/components/ui';
-import { type BoardFilter, isFilterActive } from '@/domain/boardFilter';
+import type { BoardFilter, DueFilter } from '@/domain/boardFilter';
 import type { Tag } from '@/domain/tag';
 import { PRIORITIES } from '@/domain/task';
 import { createStyleHook } from '@/theme';
+
+const DUE_LABELS: Record<DueFilter, string> = { today: 'Due today', overdue: 'Overdue' };
 
 interface FilterBarProps {
   filter: BoardFilter;
   tags: readonly Tag[];
   onToggleTag: (tagId: string) => void;
   onOpenPriorities: () => void;
-  onClear: () => void;
+  onToggleDue: (due: DueFilter) => void;
 }
 
 export function FilterBar({
@@ -20,9 +22,10 @@ export function FilterBar({
   tags,
   onToggleTag,
   onOpenPriorities,
-  onClear,
+  onToggleDue,
 }: FilterBarProps): ReactNode {
   const styles = useStyles();
+  const { due } = filter;
   const priorityNames = PRIORITIES.filter((priority) => filter.priorities.includes(priority))
     .map((priority) => PRIORITY_LABELS[priority])
     .join(', ');
@@ -34,6 +37,7 @@ export function FilterBar({
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
+      {due && <Chip label={DUE_LABELS[due]} isSelected onDismiss={() => onToggleDue(due)} />}
       <Chip
         label={priorityNames || 'Priority'}
         aria-label={priorityNames ? `Filter by priority: ${priorityNames}` : 'Filter by priority'}
@@ -52,12 +56,11 @@ export function FilterBar({
           onPress={() => onToggleTag(tag.id)}
         />
       ))}
-      {isFilterActive(filter) && <Chip label="Clear" icon="close" onPress={onClear} />}
     </ScrollView>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  bar: { flexGrow: 0, marginBottom: spacing.sm },
+  bar: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.sm },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

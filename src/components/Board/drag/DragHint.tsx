@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Icon, PressableScale, Text } from '@/components/ui';
+import { COLUMN_PADDING } from '@/domain/boardLayout';
+import { createStyleHook, useMotion } from '@/theme';
+
+import type { ColumnViewport } from '../useBoardViewport';
+
+const ARROW_SIZE = 12;
+
+interface DragHintProps {
+  viewport: ColumnViewport;
+  onDismiss: () => void;
+}
+
+/** Points at a column's first card and explains the long press. It floats, so no card moves. */
+export function DragHint({ viewport: { rows, scrollY }, onDismiss }: DragHintProps): ReactNode {
+  const styles = useStyles();
+  const { fadeIn } = useMotion();
+  const positionStyle = useAnimatedStyle(() => {
+    const { firstIndex, offsets } = rows.get();
+    const firstRowBottom = firstIndex === 0 ? (offsets[1] ?? 0) : 0;
+    return { transform: [{ translateY: firstRowBottom - scrollY.get() }] };
+  });
+
+  return (
+    <Animated.View style={[styles.container, positionStyle]}>
+      <Animated.View entering={fadeIn} style={styles.bubble}>
+        <View style={styles.arrow} />
+        <View style={styles.message}>
+          <Icon name="hand-left-outline" color="onPrimary" />
+          <Text variant="label" color="onPrimary" style={styles.text}>
+            Hold a card, then drag it to move it. Hold and let go for more actions.
+          </Text>
+        </View>
+        <PressableScale aria-label="Got it" onPress={() => onDismiss()} style={styles.button}>
+          <Text variant="label" weight="bold" color="onPrimary">
+            Got it
+          </Text>
+        </PressableScale>
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radius, shadows, sizes, spacing }) => ({
+  container: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: COLUMN_PADDING,
+    right: COLUMN_PADDING,
+    pointerEvents: 'box-none',
+  },
+  bubble: {
+    borderRadius: radius.card,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
+  arrow: {
+    position: 'absolute',
+    top: -ARROW_SIZE / 2 + 1,
+    left: spacing.xl,
+    width: ARROW_SIZE,
+    height: ARROW_SIZE,
+    borderRadius: spacing.xxs,
+    backgroundColor: colors.primary,
+    transform: [{ rotate: '45deg' }],
+  },
+  message: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'none',
+  },
+  text: { flex: 1 },
+  button: {
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+}));
