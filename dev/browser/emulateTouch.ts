@@ -52,6 +52,18 @@ export function emulateTouch(): void {
     { capture: true, passive: false },
   );
 
+  // Focusing a field in a sheet that is still off screen makes a browser scroll the clipping view.
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (!(target instanceof HTMLDivElement)) return;
+      // A ScrollView with `scrollEnabled={false}` also clips, and has `touch-action: none`.
+      const { overflowY, touchAction } = getComputedStyle(target);
+      if (overflowY === 'hidden' && touchAction !== 'none') target.scrollTop = 0;
+    },
+    { capture: true },
+  );
+
   document.addEventListener('contextmenu', (event) => {
     if (event.pointerType === 'touch') event.preventDefault();
   });
