@@ -149,3 +149,29 @@ it('runs a menu option and closes the menu', async () => {
   expect(onDuplicate).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Duplicate')).toBeNull();
 });
+
+describe('a controlled input', () => {
+  const createSheet = (value: string) => (
+    <Sheet title="Edit" isOpen onClose={() => {}}>
+      <TextField label="Name" value={value} />
+    </Sheet>
+  );
+
+  beforeEach(async () => {
+    await render(createSheet(''), { wrapper: Providers });
+    await fireEvent.changeText(await screen.findByLabelText('Name'), 'a');
+    await fireEvent.changeText(screen.getByLabelText('Name'), 'ab');
+  });
+
+  it('keeps newer keystrokes when value echoes an earlier one', async () => {
+    await screen.rerender(createSheet('a'));
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('ab');
+  });
+
+  it('shows a value that was not typed', async () => {
+    await screen.rerender(createSheet('replaced'));
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('replaced');
+  });
+});

@@ -61,21 +61,26 @@ export function TextInput({
 const KeyboardTrackingInput = BottomSheetTextInput as ComponentType<InputProps>;
 
 /**
- * A sheet's content gets new props one render late, through a portal. In that render a controlled
- * input would revert the keystroke and move the caret, so it shows the typed text until then.
+ * A sheet's content gets new props late, through a portal. A controlled input would then revert the
+ * newest keystrokes, so it shows the typed text and ignores a `value` that only echoes earlier input.
  */
 function SheetTextInput({ value, onChangeText, ...props }: InputProps): ReactNode {
-  const [mirror, setMirror] = useState({ value, text: value });
-  if (mirror.value !== value) setMirror({ value, text: value });
+  const [mirror, setMirror] = useState({ value, text: value, pendingTexts: [] as string[] });
+  if (mirror.value !== value) {
+    const echoIndex = value === undefined ? -1 : mirror.pendingTexts.lastIndexOf(value);
+    setMirror(
+      echoIndex === -1
+        ? { value, text: value, pendingTexts: [] }
+        : { value, text: mirror.text, pendingTexts: mirror.pendingTexts.slice(echoIndex + 1) },
+    );
+  }
 
-  return (
-    <KeyboardTrackingInput
-      {...props}
-      value={value === undefined ? undefined : mirror.text}
-      onChangeText={(text) => {
-        setMirror({ value, text });
-        onChangeText?.(text);
-      }}
-    />
-  );
+  function handleChangeText(text: string): void {
+    if (value !== undefined) {
+      setMirror((current) => ({ ...current, text, pendingTexts: [...current.pendingTexts, text] }));
+    }
+    onChangeText?.(text);
+  }
+
+  return <KeyboardTrackingInput {...props} value={mirror.text} onChangeText={handleChangeText} />;
 }
