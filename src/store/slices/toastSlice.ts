@@ -1,5 +1,6 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { DeletedLabel } from '@/domain/labelEditing';
 import type { Labels } from '@/domain/labels';
 import type { TaskChange } from '@/domain/task';
 
@@ -9,6 +10,7 @@ import { allDataDeleted, dataCommitted } from '../actions';
 export type UndoRecord = { revision: number } & (
   | { kind: 'tasks'; changes: TaskChange[]; createdLabels: Labels }
   | { kind: 'columnOrder'; taskIds: string[] }
+  | { kind: 'label'; label: DeletedLabel }
 );
 
 export interface ToastContent {

@@ -1,4 +1,5 @@
 import { renumberTasks } from '@/db/repositories/columnOrder';
+import { restoreLabel } from '@/db/repositories/labelEditing';
 import { deleteLabels } from '@/db/repositories/labels';
 import { writeTaskChanges } from '@/db/repositories/taskWrites';
 import { hasLabels } from '@/domain/labels';
@@ -38,6 +39,7 @@ export const undoCommit =
     await dispatch(
       commitAndReload(async (session) => {
         assertIsCurrent();
+        if (record.kind === 'label') return restoreLabel(session, record.label);
         if (record.kind === 'columnOrder') return renumberTasks(session, record.taskIds);
         await writeTaskChanges(session, invertChanges(record.changes));
         await deleteLabels(session, record.createdLabels);
