@@ -92,7 +92,8 @@ export function parseQuickAdd(
   locale = 'en-US',
   dismissedKeys: readonly string[] = [],
 ): ParsedQuickAdd {
-  if (text.length > MAX_PARSED_LENGTH) {
+  // The closed composer has no text, and must not compile chrono's patterns during launch.
+  if (text === '' || text.length > MAX_PARSED_LENGTH) {
     return { title: text.trim(), dueAt: null, tagNames: [], priority: null, tokens: [] };
   }
 

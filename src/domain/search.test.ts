@@ -47,6 +47,15 @@ describe('describeMatch', () => {
     expect([excerpt.field, formatSegments(excerpt.segments)]).toEqual(['subtask', 'Buy [ticket]s']);
   });
 
+  it('shows a matching tag among many and counts the hidden ones', () => {
+    const tags = ['a', 'b', 'c', 'd', 'work'].map((name) => ({ ...WORK_TAG, id: name, name }));
+    const match = describeMatch({ ...TASK, tagIds: tags.map(({ id }) => id) }, tags, ['work']);
+    expect([match.tags.map(({ name }) => name), match.hiddenTagCount]).toEqual([
+      ['a', 'b', 'work'],
+      2,
+    ]);
+  });
+
   it('highlights a tag that is typed with a number sign', () => {
     const { tags } = describeTask({ tagIds: ['work'] }, '#wor');
     expect(formatSegments(tags[0].segments)).toBe('[Wor]k');

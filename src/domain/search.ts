@@ -13,11 +13,14 @@ export interface SearchMatch {
   titleSegments: TextSegment[];
   /** The context of a term that is in neither the title nor a tag. */
   excerpt: SearchExcerpt | null;
+  /** The task's first tags, and every tag that matches. */
   tags: (Tag & { segments: TextSegment[] })[];
+  hiddenTagCount: number;
 }
 
 export const MAX_SEARCH_QUERY_LENGTH = 100;
 export const SEARCH_PAGE_SIZE = 40;
+const SHOWN_TAG_COUNT = 2;
 const EXCERPT_LEAD_LENGTH = 24;
 const EXCERPT_LENGTH = 140;
 
@@ -111,12 +114,17 @@ export function describeMatch(
       !foldedTitle.includes(term) &&
       !taskTags.some((tag) => foldText(tag.name).includes(getTagTerm(term))),
   );
+  const describedTags = taskTags.map((tag) => ({
+    ...tag,
+    segments: highlightMatches(tag.name, terms.map(getTagTerm)),
+  }));
+  const shownTags = describedTags.filter(
+    ({ segments }, index) => index < SHOWN_TAG_COUNT || segments.some((part) => part.isHighlighted),
+  );
   return {
     titleSegments: highlightMatches(task.title, terms),
     excerpt: hiddenTerm === undefined ? null : findExcerpt(task, hiddenTerm, terms),
-    tags: taskTags.map((tag) => ({
-      ...tag,
-      segments: highlightMatches(tag.name, terms.map(getTagTerm)),
-    })),
+    tags: shownTags,
+    hiddenTagCount: taskTags.length - shownTags.length,
   };
 }

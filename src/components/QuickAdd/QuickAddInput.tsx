@@ -70,10 +70,10 @@ export function QuickAddInput({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  stack: { flexDirection: 'row' },
+const useStyles = createStyleHook(({ colors, spacing }) => ({
+  stack: { flexDirection: 'row', marginBottom: spacing.xs },
   layer: { width: '100%', letterSpacing: 0 },
   copy: { color: 'transparent', letterSpacing: 0 },
   highlight: { backgroundColor: applyOpacity(colors.accent, HIGHLIGHT_OPACITY) },
-  input: { marginLeft: '-100%' },
+  input: { marginLeft: '-100%', zIndex: 1 },
 }));

@@ -35,7 +35,12 @@ export function SearchResultRow({ task, tags, terms, onPress }: SearchResultRowP
   const styles = useStyles();
   const now = useNow();
   const { formatDueDate, formatRelativeDate } = useDateFormatter();
-  const { titleSegments, excerpt, tags: taskTags } = describeMatch(task, tags, terms);
+  const {
+    titleSegments,
+    excerpt,
+    tags: taskTags,
+    hiddenTagCount,
+  } = describeMatch(task, tags, terms);
 
   const isOverdue = task.status !== 'done' && task.dueAt !== null && new Date(task.dueAt) < now;
   const dueLabel =
@@ -95,6 +100,9 @@ export function SearchResultRow({ task, tags, terms, onPress }: SearchResultRowP
               />
             </View>
           ))}
+          {hiddenTagCount > 0 && (
+            <Text variant="caption" color="textSecondary">{`+${hiddenTagCount}`}</Text>
+          )}
         </View>
       </View>
     </PressableScale>

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { getTagTerm } from '@/domain/search';
 import type { Tag } from '@/domain/tag';
@@ -51,19 +51,22 @@ export async function searchTasks(
   if (terms.length === 0) return { terms, tasks: [], matchCount: 0 };
 
   const condition = and(...terms.map((term) => getTermCondition(session, term, tags)));
-  const rows = await session
-    .select({ id: tasks.id })
-    .from(taskSearch)
-    .crossJoin(tasks)
-    .where(and(eq(tasks.id, taskSearch.taskId), condition))
-    .orderBy(
-      eq(tasks.status, 'done'),
-      sql`${and(...terms.map(getTitleCondition))} DESC`,
-      desc(tasks.updatedAt),
-      tasks.id,
-    )
-    .limit(limit);
-  const taskIds = rows.map(({ id }) => id);
+  const matchCount = await session.$count(taskSearch, condition);
+  const pageLength = Math.min(limit, matchCount);
+
+  // Done is by far the largest column, so it is ranked only when the open tasks leave room.
+  const taskIds: string[] = [];
+  for (const statusCondition of [ne(tasks.status, 'done'), eq(tasks.status, 'done')]) {
+    if (taskIds.length === pageLength) break;
+    const rows = await session
+      .select({ id: tasks.id })
+      .from(tasks)
+      .innerJoin(taskSearch, eq(tasks.id, taskSearch.taskId))
+      .where(and(statusCondition, condition))
+      .orderBy(sql`${and(...terms.map(getTitleCondition))} DESC`, desc(tasks.updatedAt), tasks.id)
+      .limit(pageLength - taskIds.length);
+    taskIds.push(...rows.map(({ id }) => id));
+  }
   const tasksById = new Map(
     (await findTasksByIds(session, taskIds)).map((task) => [task.id, task]),
   );
@@ -71,6 +74,6 @@ export async function searchTasks(
   return {
     terms,
     tasks: taskIds.flatMap((taskId) => tasksById.get(taskId) ?? []),
-    matchCount: rows.length < limit ? rows.length : await session.$count(taskSearch, condition),
+    matchCount,
   };
 }
