@@ -7,6 +7,7 @@ from collections.abc import Awaitable, Callable, Mapping
 from typing import Any
 
 from django.conf import settings
+from django.utils.http import parse_header_parameters
 
 from core.errors import ApiError, ErrorCode
 
@@ -46,6 +47,22 @@ class BodyLimitMiddleware:
         await self.application(scope, receive_within_limit, send)
 
 
+class MediaTypeMiddleware:
+    """Responds with 400 to media type parameters that would make Django or DRF raise."""
+
+    def __init__(self, application: Application) -> None:
+        self.application = application
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        try:
+            _parse_media_types(scope["headers"])
+        except (ValueError, LookupError):
+            message = "The Content-Type or Accept header is malformed."
+            await _send_error(send, ApiError(ErrorCode.INVALID_REQUEST, message))
+            return
+        await self.application(scope, receive, send)
+
+
 class RequestLogMiddleware:
     """Logs each response's method, path, status and duration, and nothing about the client."""
 
@@ -69,8 +86,19 @@ class RequestLogMiddleware:
         await self.application(scope, receive, send_and_log)
 
 
+def _parse_media_types(headers: list[tuple[bytes, bytes]]) -> None:
+    for name, value in headers:
+        if name in (b"content-type", b"accept"):
+            for media_type in value.decode("latin-1").split(","):
+                parse_header_parameters(media_type)
+
+
 async def _send_payload_too_large(send: Send, limit: int) -> None:
-    error = ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"The request body exceeds {limit} bytes.")
+    message = f"The request body exceeds {limit} bytes."
+    await _send_error(send, ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message))
+
+
+async def _send_error(send: Send, error: ApiError) -> None:
     headers = [(b"content-type", b"application/json")]
     await send({"type": "http.response.start", "status": error.http_status, "headers": headers})
     await send({"type": "http.response.body", "body": json.dumps(error.build_body()).encode()})

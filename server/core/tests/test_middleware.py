@@ -40,3 +40,10 @@ async def test_body_at_the_limit_reaches_the_view():
     result = await send_request([{"body": b"x" * LIMIT}], [(b"content-length", b"10")])
 
     assert result == (400, "invalid_request")
+
+
+@pytest.mark.parametrize("header_name", [b"content-type", b"accept"])
+async def test_unknown_parameter_encoding_is_an_invalid_request(header_name):
+    headers = [(header_name, b"application/json; name*=unknown''%41")]
+
+    assert await send_request([{"body": b""}], headers) == (400, "invalid_request")
