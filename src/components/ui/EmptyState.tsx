@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyleHook } from '@/theme';
 
@@ -7,6 +7,9 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
+
+/** From this text scale, the illustration gives its space to the text. */
+const TEXT_ONLY_FONT_SCALE = 1.5;
 
 interface EmptyStateAction {
   label: string;
@@ -36,9 +39,10 @@ export function EmptyState({
   testID,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View testID={testID} style={[styles.container, style]}>
-      {illustration && <Illustration name={illustration} />}
+      {illustration && fontScale < TEXT_ONLY_FONT_SCALE && <Illustration name={illustration} />}
       <View style={styles.texts}>
         <Text role="heading" variant="headline" align="center">
           {title}

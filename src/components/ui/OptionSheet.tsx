@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { CheckboxMark } from './Checkbox';
 import { Icon } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -31,6 +32,11 @@ export function OptionSheet({
   ...sheetProps
 }: OptionSheetProps): ReactNode {
   const choiceRole = isMultiple ? 'checkbox' : 'radio';
+  const renderMark = (isSelected: boolean | undefined): ReactNode => {
+    if (isMultiple && isSelected !== undefined) return <CheckboxMark isChecked={isSelected} />;
+    return isSelected ? <Icon name="checkmark" color="primary" /> : null;
+  };
+
   return (
     <Sheet {...sheetProps}>
       {children}
@@ -43,7 +49,7 @@ export function OptionSheet({
               title={label}
               role={isSelected === undefined ? 'button' : choiceRole}
               aria-checked={isSelected}
-              trailing={isSelected ? <Icon name="checkmark" color="primary" /> : null}
+              trailing={renderMark(isSelected)}
               onPress={() => {
                 if (!isMultiple) sheetProps.onClose();
                 onPress();

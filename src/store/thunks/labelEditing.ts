@@ -38,6 +38,6 @@ export const deleteLabel =
       }),
     );
     if (undo) {
-      dispatch(toastActions.showToast({ message: DELETED_MESSAGES[kind], tone: 'info' }));
+      dispatch(toastActions.showToast({ message: DELETED_MESSAGES[kind], tone: 'info', undo }));
     }
   };
