@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern */
 import { createHash } from 'node:crypto';
 
 import { test as baseTest, expect, type CDPSession } from '@playwright/test';
@@ -44,7 +45,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     async ({}, provide, { parallelIndex }) => {
       let backend: ReturnType<typeof startWorkerBackend> | undefined;
       await provide(async () => (await (backend ??= startWorkerBackend(parallelIndex))).url);
-      await (await backend)?.stop();
+      // A failed start has already failed its test.
+      await (await backend?.catch(() => null))?.stop();
     },
     { scope: 'worker' },
   ],

@@ -5,6 +5,7 @@ const STYLES = `
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
   html, body { overscroll-behavior: none; }
   input, textarea { outline: none; }
+  textarea { field-sizing: content; }
 `;
 
 /** Whether `element` or an ancestor would scroll for a finger that moves by `deltaX`, `deltaY`. */

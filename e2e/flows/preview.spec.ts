@@ -21,3 +21,13 @@ test('loads the sample board from the dev menu', async ({ app, page, previewServ
 
   await expect(page.getByText('Call the dentist')).toBeVisible();
 });
+
+test('scrolls a column with a swipe that starts on a card', async ({ app, page, touch }) => {
+  await app.open({ board: 'sample', size: 'small' });
+  const card = page.getByText('Send the monthly invoice');
+  await expect(card).toBeInViewport();
+
+  await touch.swipe({ x: 150, y: 380 }, { y: -250 });
+
+  await expect(card).not.toBeInViewport();
+});

@@ -6,9 +6,10 @@ import type { LaunchOptions } from '@playwright/test';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
+  const searchPath: string = process.env.PATH ?? '';
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
+    searchPath
       .split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find(existsSync);
