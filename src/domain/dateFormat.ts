@@ -14,6 +14,8 @@ export interface DateFormatter {
   formatTime(instant: Instant): string;
   /** "Wed" */
   formatWeekday(instant: Instant): string;
+  /** "W" */
+  formatNarrowWeekday(instant: Instant): string;
   /** "Jan 13" */
   formatMonthDay(instant: Instant): string;
   /** "Monday, January 11" */
@@ -81,6 +83,7 @@ export function createDateFormatter(options: DateFormatOptions): DateFormatter {
   return {
     formatTime,
     formatWeekday: createFormat({ weekday: 'short' }),
+    formatNarrowWeekday: createFormat({ weekday: 'narrow' }),
     formatMonthDay: createFormat({ month: 'short', day: 'numeric' }),
     formatLongDate: createFormat({ weekday: 'long', month: 'long', day: 'numeric' }),
     formatDate,

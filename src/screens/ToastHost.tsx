@@ -14,6 +14,7 @@ const BOTTOM_OFFSETS: Record<string, number> = {
   Settings: TAB_BAR_HEIGHT,
   TaskEditor: BOTTOM_CONTROLS_HEIGHT,
   PlanReview: BOTTOM_CONTROLS_HEIGHT,
+  WorkloadReport: BOTTOM_CONTROLS_HEIGHT,
   Voice: 200,
 };
 

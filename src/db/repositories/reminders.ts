@@ -6,6 +6,7 @@ import { REMINDER_LEAD_TIMES_MS } from '@/domain/reminders';
 import type { Session } from '../database';
 import { reminders, tasks } from '../schema';
 import { insertRows, isIn } from '../sql';
+import { findStoredTaskIds } from './taskQueries';
 
 /** A literal, not a parameter, so that SQLite can use the partial index on open tasks. */
 const IS_OPEN = sql`status != 'done'`;
@@ -60,11 +61,7 @@ export async function saveReminders(
   await session.delete(reminders).where(isIn(reminders.id, replacedIds));
 
   const taskIds = scheduled.flatMap((reminder) => reminder.taskId ?? []);
-  const taskRows = await session
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(isIn(tasks.id, taskIds));
-  const existingTaskIds = new Set(taskRows.map((row) => row.id));
+  const existingTaskIds = await findStoredTaskIds(session, taskIds);
   await insertRows(
     session,
     reminders,

@@ -42,6 +42,15 @@ export function findTasksByIds(session: Session, taskIds: readonly string[]): Pr
   return findTasks(session, isIn(tasks.id, taskIds));
 }
 
+/** Returns those of `taskIds` that exist. */
+export async function findStoredTaskIds(
+  session: Session,
+  taskIds: readonly string[],
+): Promise<Set<string>> {
+  const rows = await session.select({ id: tasks.id }).from(tasks).where(isIn(tasks.id, taskIds));
+  return new Set(rows.map(({ id }) => id));
+}
+
 export function findOpenTasks(session: Session): Promise<Task[]> {
   const openStatuses = TASK_STATUSES.filter((status) => status !== 'done');
   return findTasks(session, inArray(tasks.status, openStatuses));

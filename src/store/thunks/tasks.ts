@@ -1,6 +1,6 @@
 import { v4 as createId } from 'uuid';
 
-import { findDependentTasks, findTask, findTasksByIds } from '@/db/repositories/taskQueries';
+import { findDependentTasks, findStoredTaskIds, findTask } from '@/db/repositories/taskQueries';
 import { SNOOZE_DURATION_MS } from '@/domain/reminders';
 import type { TaskChange, TaskSource, TaskStatus } from '@/domain/task';
 import { subtaskTitleSchema, type TaskDraft } from '@/domain/taskDraft';
@@ -36,7 +36,7 @@ export async function getCreateChanges(
   newTasks: readonly NewTask[],
 ): Promise<TaskChange[]> {
   const newTaskIds = newTasks.map(({ id }) => id);
-  const storedIds = new Set((await findTasksByIds(write.session, newTaskIds)).map(({ id }) => id));
+  const storedIds = await findStoredTaskIds(write.session, newTaskIds);
   const tasks = newTasks
     .filter(({ id }) => !storedIds.has(id))
     .map(({ id, source, draft, subtaskTitles = [], phase = null, dependsOn = [] }) => {

@@ -1,0 +1,22 @@
+import { expect, test } from '../fixtures';
+
+test('analyzes the workload from the tab and applies the moves', async ({ app, page }) => {
+  await app.open({ board: 'busy', isPremium: true });
+  const getDueAts = () =>
+    app.dev.evaluate((dev) => dev.store.getState().board.columns.todo.map(({ dueAt }) => dueAt));
+  const originalDueAts = await getDueAts();
+
+  await page.getByRole('tab', { name: 'Assistant' }).tap();
+  await page.getByRole('radio', { name: 'Analyze workload' }).tap();
+  await page.getByRole('button', { name: 'Send' }).tap();
+  await expect(page.getByLabel(/Burnout risk: (Medium|High)/)).toBeVisible();
+  expect(await getDueAts()).toEqual(originalDueAts);
+
+  await page.getByRole('button', { name: /^Move \d due date/ }).tap();
+  const toast = page.getByText(/^Moved \d due date/);
+  const moveCount = Number((await toast.innerText()).match(/\d/)[0]);
+
+  await app.restart();
+  const dueAts = await getDueAts();
+  expect(dueAts.filter((dueAt, index) => dueAt > originalDueAts[index])).toHaveLength(moveCount);
+});
