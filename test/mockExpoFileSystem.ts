@@ -1,5 +1,6 @@
 /** The parts of expo-file-system that the adapters use, in memory. */
 
+/** Each character of a value is one byte. */
 export const contentsByUri = new Map<string, string>();
 
 export const Paths = { cache: 'file:///cache' };
@@ -45,12 +46,12 @@ export class File extends Entry {
     contentsByUri.set(this.uri, text);
   }
 
-  async text() {
-    return contentsByUri.get(this.uri) ?? '';
+  async bytes() {
+    return Buffer.from(contentsByUri.get(this.uri) ?? '', 'latin1');
   }
 
   async move(destination: File) {
-    await destination.write(await this.text());
+    await destination.write(contentsByUri.get(this.uri) ?? '');
     this.delete();
   }
 }

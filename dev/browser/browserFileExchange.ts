@@ -19,7 +19,8 @@ export function createBrowserFileExchange(): FileExchange {
       return {
         name: file.name,
         sizeBytes: file.size,
-        readText: () => file.text(),
+        readText: async () =>
+          new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer()),
         cleanup: async () => {},
       };
     },

@@ -1,7 +1,7 @@
 export interface PickedFile {
   name: string;
   sizeBytes: number;
-  /** Decodes the file as UTF-8. A leading byte-order mark can remain in the result. */
+  /** Decodes the file as UTF-8, and rejects if it is in another encoding. */
   readText(): Promise<string>;
   /** Deletes the app's temporary copy. The user's own file is not affected. */
   cleanup(): Promise<void>;

@@ -50,13 +50,21 @@ it('deletes an export that an earlier process left, and no other file', async ()
   expect([...contentsByUri.keys()]).toEqual(['file:///cache/font.ttf']);
 });
 
-it('reads a picked file and deletes its copy on cleanup', async () => {
+function pickFileWithBytes(bytes: string) {
   const uri = 'file:///cache/DocumentPicker/1.json';
-  contentsByUri.set(uri, '{"version":1}');
+  contentsByUri.set(uri, bytes);
   const assets = [{ uri, name: 'backup.json', lastModified: 0 }];
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+  return files.pickFile();
+}
 
-  const file = await files.pickFile();
+it('rejects a picked file that is not UTF-8', async () => {
+  const file = await pickFileWithBytes('"caf\xe9"');
+  await expect(file?.readText()).rejects.toThrow();
+});
+
+it('reads a picked file and deletes its copy on cleanup', async () => {
+  const file = await pickFileWithBytes('{"version":1}');
   expect(file).toMatchObject({ name: 'backup.json', sizeBytes: 13 });
   expect(await file?.readText()).toBe('{"version":1}');
   await file?.cleanup();

@@ -39,7 +39,8 @@ export function createExpoFileExchange(): FileExchange {
       return {
         name: asset.name,
         sizeBytes: copy.size,
-        readText: () => copy.text(),
+        // On Android, `File.text` replaces invalid bytes silently.
+        readText: async () => new TextDecoder('utf-8', { fatal: true }).decode(await copy.bytes()),
         cleanup: async () => deleteIfExists(copy),
       };
     },
