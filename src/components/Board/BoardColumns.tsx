@@ -41,9 +41,14 @@ export function BoardColumns({
   const viewport = useBoardViewport(
     getBoardLayout(width - left - right, width < SIZES.tabletBreakpoint),
   );
-  const { pageIndex, pagePosition, scrollHandler, showColumn } = useBoardScrolling(
+  const firstFilledIndex = columns.findIndex(({ tasks }) => tasks.length > 0);
+  // The board opens on the first column with unfinished work, so that a first task is in view.
+  const initialPageIndex =
+    columns[firstFilledIndex]?.status === 'done' ? 0 : Math.max(firstFilledIndex, 0);
+  const { pageIndex, pagePosition, scrollHandler, showColumn, realignPage } = useBoardScrolling(
     viewport,
     filter,
+    initialPageIndex,
   );
   const { gesture, drag, draggedTaskId } = useCardDrag(viewport, options.actions);
   const { scrollRef, height } = viewport;
@@ -52,7 +57,6 @@ export function BoardColumns({
   const isDragging = draggedTaskId !== null;
   const draggedTask =
     isDragging && columns.flatMap(({ tasks }) => tasks).find((task) => task.id === draggedTaskId);
-  const firstFilledIndex = columns.findIndex(({ tasks }) => tasks.length > 0);
 
   return (
     <View
@@ -73,6 +77,7 @@ export function BoardColumns({
             disableIntervalMomentum
             showsHorizontalScrollIndicator={false}
             onScroll={scrollHandler}
+            onContentSizeChange={realignPage}
             contentContainerStyle={styles.columns}
           >
             {columns.map((column, columnIndex) => {

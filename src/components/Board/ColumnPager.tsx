@@ -85,7 +85,7 @@ const useStyles = createStyleHook(({ colors, radius, shadows, sizes, spacing }) 
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 5,
+    gap: spacing.xs,
     minHeight: sizes.touchTarget,
   },
   highlight: {

@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState, Icon, PressableScale, StatusIcon, Text } from '@/components/ui';
 import { BOTTOM_CONTROLS_HEIGHT } from '@/constants/layout';
 import { STATUS_LABELS, TASK_STATUSES, type TaskStatus } from '@/domain/task';
 import { createStyleHook } from '@/theme';
 
+/** Below this window height, divided by the text scale, the hint needs the illustration's space. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
+
 /** The first launch: all four columns at a glance, each with its add button. */
 export function EmptyBoard({ onAddTask }: { onAddTask: (status: TaskStatus) => void }): ReactNode {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isSpacious = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.columns}>
@@ -18,7 +23,7 @@ export function EmptyBoard({ onAddTask }: { onAddTask: (status: TaskStatus) => v
             testID={`column-${status}`}
             aria-label={`Add task to ${STATUS_LABELS[status]}`}
             onPress={() => onAddTask(status)}
-            style={styles.column}
+            style={[styles.column, isSpacious && styles.tallColumn]}
           >
             <StatusIcon status={status} size={20} />
             <Text
@@ -26,7 +31,7 @@ export function EmptyBoard({ onAddTask }: { onAddTask: (status: TaskStatus) => v
               weight="bold"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.2}
             >
               {STATUS_LABELS[status]}
             </Text>
@@ -37,7 +42,7 @@ export function EmptyBoard({ onAddTask }: { onAddTask: (status: TaskStatus) => v
         ))}
       </View>
       <EmptyState
-        illustration="tasks"
+        illustration={isSpacious ? 'tasks' : undefined}
         title="No tasks yet — tap + to add one."
         message="No account needed. Works offline."
       />
@@ -53,10 +58,11 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     alignItems: 'center',
     gap: 6,
     paddingTop: spacing.lg,
-    paddingBottom: 64,
+    paddingBottom: 6,
     borderRadius: radius.panel,
     backgroundColor: colors.column,
   },
+  tallColumn: { paddingBottom: 64 },
   slot: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -15,10 +15,9 @@ import {
 import { countDoneSubtasks, type Task } from '@/domain/task';
 import { createStyleHook } from '@/theme';
 
-import type { CardContent, CardDueDate } from './cardContent';
+import { type CardContent, type CardDueDate, getDisplayedTags } from './cardContent';
 
 const MAX_TITLE_LINE_COUNT = 3;
-const MAX_TAG_COUNT = 3;
 
 const DUE_COLORS = { overdue: 'danger', today: 'warning' } as const;
 
@@ -37,7 +36,8 @@ export function TaskCard({
 }: TaskCardProps): ReactNode {
   const styles = useStyles();
   const isDone = task.status === 'done';
-  const hiddenTagCount = tags.length - MAX_TAG_COUNT;
+  const displayedTags = getDisplayedTags(tags);
+  const hiddenTagCount = tags.length - displayedTags.length;
   const hasSubtasks = task.subtasks.length > 0;
   const hasFooter = dueDate !== null || openDependencyCount > 0 || hasSubtasks;
 
@@ -56,7 +56,7 @@ export function TaskCard({
       </View>
       <View style={styles.badges}>
         <PriorityBadge priority={task.priority} />
-        {tags.slice(0, MAX_TAG_COUNT).map((tag, index) => (
+        {displayedTags.map((tag, index) => (
           // An index key lets a recycled cell reuse its badges.
           <TagBadge key={index} name={tag.name} color={tag.color} />
         ))}

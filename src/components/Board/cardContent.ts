@@ -4,6 +4,10 @@ import type { DateFormatter } from '@/domain/dateFormat';
 import type { Tag } from '@/domain/tag';
 import { countDoneSubtasks, type Task } from '@/domain/task';
 
+const MAX_TAG_COUNT = 3;
+/** About one row of tags. */
+const MAX_TAG_TEXT_LENGTH = 26;
+
 /** Everything that a card shows. */
 export interface CardContent {
   task: Task;
@@ -26,6 +30,15 @@ export function getCardDueDate(
     text: dateFormatter.formatDueDate(task.dueAt, now),
     state: createDueClassifier(now)(task),
   };
+}
+
+/** Returns the leading tags that fit on a card: at least one, and fewer when their names are long. */
+export function getDisplayedTags(tags: readonly Tag[]): Tag[] {
+  let textLength = 0;
+  return tags.slice(0, MAX_TAG_COUNT).filter((tag, index) => {
+    textLength += tag.name.length;
+    return index === 0 || textLength <= MAX_TAG_TEXT_LENGTH;
+  });
 }
 
 /** Returns what a screen reader says after a card's title. */

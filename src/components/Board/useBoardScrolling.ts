@@ -20,20 +20,26 @@ interface BoardScrolling {
   pageIndex: number;
   scrollHandler: ScrollHandlerProcessed;
   showColumn: (columnIndex: number) => void;
+  /** Scrolls to `pageIndex`. Call it when the content is laid out, at first and after a rotation. */
+  realignPage: () => void;
 }
 
-/** Tracks the column in view, and scrolls on a tab re-tap, a new `filter` and a new width. */
-export function useBoardScrolling(viewport: BoardViewport, filter: BoardFilter): BoardScrolling {
+/** Tracks the column in view, and scrolls the lists to the top on a tab re-tap or a new `filter`. */
+export function useBoardScrolling(
+  viewport: BoardViewport,
+  filter: BoardFilter,
+  initialPageIndex: number,
+): BoardScrolling {
   const { scrollX, scrollRef, columns, isMotionReduced } = viewport;
-  const { snapOffsets, width } = viewport.layout;
-  const [pageIndex, setPageIndex] = useState(0);
+  const { snapOffsets, isPaged } = viewport.layout;
+  const [pageIndex, setPageIndex] = useState(initialPageIndex);
 
   const scrollHandler = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
   const pagePosition = useDerivedValue(() => getPagePosition(scrollX.get(), snapOffsets));
   useAnimatedReaction(
     () => Math.round(pagePosition.get()),
     (index, previousIndex) => {
-      if (index !== (previousIndex ?? 0)) scheduleOnRN(setPageIndex, index);
+      if (previousIndex !== null && index !== previousIndex) scheduleOnRN(setPageIndex, index);
     },
   );
 
@@ -49,14 +55,10 @@ export function useBoardScrolling(viewport: BoardViewport, filter: BoardFilter):
   const showFirstMatches = useEffectEvent(() => scrollListsToTop(false));
   useEffect(() => showFirstMatches(), [filter]);
 
-  const realignPage = useEffectEvent(() => {
-    scrollRef.current?.scrollTo({ x: snapOffsets[pageIndex], animated: false });
-  });
-  useEffect(() => realignPage(), [width]);
-
   return {
     pagePosition,
-    pageIndex,
+    pageIndex: isPaged ? pageIndex : 0,
+    realignPage: () => scrollRef.current?.scrollTo({ x: snapOffsets[pageIndex], animated: false }),
     scrollHandler,
     showColumn: (columnIndex) => scheduleOnUI(scrollToColumn, viewport, columnIndex),
   };

@@ -64,5 +64,6 @@ export function readGeometry(viewport: BoardViewport): BoardGeometry {
 export function scrollToColumn(viewport: BoardViewport, columnIndex: number): void {
   'worklet';
   const offset = viewport.layout.snapOffsets[columnIndex];
-  if (offset !== undefined) scrollTo(viewport.scrollRef, offset, 0, !viewport.isMotionReduced);
+  if (offset === undefined || offset === viewport.scrollX.get()) return;
+  scrollTo(viewport.scrollRef, offset, 0, !viewport.isMotionReduced);
 }

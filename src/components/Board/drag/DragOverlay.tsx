@@ -1,5 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
 import Animated, {
+  clamp,
   interpolate,
   useAnimatedStyle,
   useDerivedValue,
@@ -56,7 +58,9 @@ export function DragOverlay({ content, viewport, drag }: DragOverlayProps): Reac
     const docking = dockProgress.get() * (isSliding ? 1 - progress : 1);
 
     // The top left corner, blended from the pointer to the dock and then to the slot.
-    const dockedX = pointer.x - layout.columnWidth / 2;
+    const dockedRadius = (layout.columnWidth * DOCKED_SCALE) / 2;
+    const dockedX =
+      clamp(pointer.x, dockedRadius, layout.width - dockedRadius) - layout.columnWidth / 2;
     const dockedY = getDockTop(geometry) - (card.rowHeight * (1 + DOCKED_SCALE)) / 2;
     let x = interpolate(docking, [0, 1], [pointer.x - card.grabOffset.x, dockedX]);
     let y = interpolate(docking, [0, 1], [pointer.y - card.grabOffset.y, dockedY]);
@@ -88,7 +92,7 @@ export function DragOverlay({ content, viewport, drag }: DragOverlayProps): Reac
       aria-hidden
       style={[styles.overlay, { width: layout.columnWidth - 2 * COLUMN_PADDING }, positionStyle]}
     >
-      <Animated.View style={styles.surface} />
+      <View style={styles.surface} />
       <Animated.View style={[styles.surface, styles.elevatedSurface, elevationStyle]} />
       <TaskCard {...content} dueDate={dueDate} style={styles.card} />
     </Animated.View>

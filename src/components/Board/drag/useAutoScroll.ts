@@ -16,7 +16,7 @@ const FIRST_PAGE_DELAY_MS = 350;
 const PAGE_INTERVAL_MS = 900;
 
 /** Lets the pointer cross the bottom edge on its way to the dock without scrolling. */
-const SCROLL_DELAY_MS = 150;
+const SCROLL_DELAY_MS = 250;
 const ACCELERATION_MS = 1200;
 const MIN_POINTS_PER_MS = 0.35;
 const MAX_POINTS_PER_MS = 1.4;

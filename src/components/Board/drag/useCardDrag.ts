@@ -68,7 +68,7 @@ export function useCardDrag(viewport: BoardViewport, actions: CardActions): Card
     const source = drag.card.get()?.source ?? null;
     drag.slot.set(source);
     drag.dockIndex.set(-1);
-    if (source && viewport.layout.isPaged) scrollToColumn(viewport, source.columnIndex);
+    if (source) scrollToColumn(viewport, source.columnIndex);
     settle(endDrag);
   };
 
@@ -130,7 +130,7 @@ export function useCardDrag(viewport: BoardViewport, actions: CardActions): Card
       drag.slot.set(null);
       scheduleOnRN(commitDrop, card.taskId, dockIndex, 0);
     } else if (!isSameSlot(slot, card.source)) {
-      if (viewport.layout.isPaged) scrollToColumn(viewport, slot.columnIndex);
+      scrollToColumn(viewport, slot.columnIndex);
       scheduleOnRN(commitDrop, card.taskId, slot.columnIndex, slot.index);
     } else {
       return cancelDrag();
