@@ -4,7 +4,7 @@ import { createBoard, generateBoard } from './sampleData';
 
 const NOW = new Date(2027, 0, 11, 9, 41);
 
-describe.each(['sample', 'longest', 100] as const)('the %s board', (choice) => {
+describe.each(['sample', 'busy', 'longest', 100] as const)('the %s board', (choice) => {
   const { tasks } = createBoard(choice, NOW);
 
   it('sets completedAt on exactly the done tasks', () => {

@@ -1,4 +1,5 @@
 import type { BoardData } from './sampleData/boardBuilder';
+import { createBusyBoard } from './sampleData/busyBoard';
 import { generateBoard } from './sampleData/generatedBoard';
 import { createLongestBoard } from './sampleData/longestBoard';
 import { createSampleBoard } from './sampleData/sampleBoard';
@@ -6,11 +7,12 @@ import { createSampleBoard } from './sampleData/sampleBoard';
 export { createLongestBoard, createSampleBoard, generateBoard, type BoardData };
 
 /** A named board, or the task count of a generated one. */
-export type BoardChoice = 'empty' | 'sample' | 'longest' | number;
+export type BoardChoice = 'empty' | 'sample' | 'busy' | 'longest' | number;
 
 export function createBoard(choice: BoardChoice, now: Date): BoardData {
   if (choice === 'empty') return { tasks: [], tags: [], categories: [] };
   if (choice === 'sample') return createSampleBoard(now);
+  if (choice === 'busy') return createBusyBoard(now);
   if (choice === 'longest') return createLongestBoard(now);
   return generateBoard(choice, now);
 }

@@ -12,6 +12,7 @@ import { ActionSection, ChoiceSection } from './MenuSection';
 
 const BOARDS: Record<string, BoardChoice> = {
   Sample: 'sample',
+  Overloaded: 'busy',
   'Longest content': 'longest',
   '10,000 tasks': 10_000,
   Empty: 'empty',
