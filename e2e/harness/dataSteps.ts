@@ -1,21 +1,6 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './appDriver';
-import { ROOT_DIRECTORY } from './paths';
-
-export function readFixture(): string {
-  return readFileSync(path.join(ROOT_DIRECTORY, 'test/fixtures/export-v1.json'), 'utf8');
-}
-
-/** Returns the version 1 export after `edit` has changed its parsed content. */
-export function editFixture(edit: (file: ReturnType<typeof JSON.parse>) => unknown): string {
-  const file = JSON.parse(readFixture());
-  edit(file);
-  return JSON.stringify(file);
-}
 
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).tap();

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { createSampleBoard } from '../../dev/sampleData';
+import { editExport, EXPORT_V1 } from '../../test/exportFixture';
 import { expect, test } from '../fixtures';
-import { crashApp, editFixture, importText, openTab, readFixture } from '../harness/dataSteps';
+import { crashApp, importText, openTab } from '../harness/dataSteps';
 
 async function scrollToEnd(page: Page) {
   await page.getByRole('heading', { name: 'By category' }).evaluate((heading) => {
@@ -72,7 +73,7 @@ test('import', async ({ app, page }) => {
   await page.getByRole('switch', { name: 'Send crash reports' }).scrollIntoViewIfNeeded();
   await app.captureScreen('settings-data');
 
-  const text = editFixture((file) => (file.settings.theme = 'system'));
+  const text = editExport((file) => (file.settings.theme = 'system'));
   await importText(page, text);
   await expect(page.getByText('New tasks')).toBeVisible();
   await app.captureScreen('import-preview');
@@ -89,7 +90,7 @@ test('import progress and a failed save', async ({ app, page }) => {
   await openTab(page, 'Settings');
   await importText(
     page,
-    editFixture((file) => file.tasks[0].dependsOn.push('missing')),
+    editExport((file) => file.tasks[0].dependsOn.push('missing')),
   );
   await expect(page.getByText('1 link will be left out')).toBeAttached();
   await app.dev.evaluate((dev) =>
@@ -109,11 +110,11 @@ test('import progress and a failed save', async ({ app, page }) => {
 test('rejected files', async ({ app, page }) => {
   await app.open();
   await openTab(page, 'Settings');
-  await importText(page, readFixture().slice(0, 900));
+  await importText(page, EXPORT_V1.slice(0, 900));
   await expect(page.getByText('This file is incomplete or damaged')).toBeVisible();
   await app.captureScreen('import-truncated');
 
-  const text = editFixture((file) => (file.tasks[1].title = ''));
+  const text = editExport((file) => (file.tasks[1].title = ''));
   await importText(page, text, 'Choose another file');
   await expect(page.getByText('tasks › entry 2 › title: Enter a title.')).toBeVisible();
   await app.captureScreen('import-invalid');
@@ -122,7 +123,7 @@ test('rejected files', async ({ app, page }) => {
 test('import at 200% text', async ({ app, page }) => {
   await app.open({ size: 'small', fontScale: 2 });
   await openTab(page, 'Settings');
-  await importText(page, readFixture());
+  await importText(page, EXPORT_V1);
   await expect(page.getByRole('button', { name: 'Import 4 tasks' })).toBeVisible();
   await app.captureScreen('import-large-text');
 });

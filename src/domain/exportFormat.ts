@@ -14,6 +14,11 @@ export const EXPORT_VERSION = 1;
 /** Leaves room to place tasks beyond either end of a column without leaving the safe integers. */
 const MAX_SORT_INDEX = 2 ** 50;
 
+/** RFC 3339 allows a space in place of the "T", which database tools write. */
+const instantSchema = z
+  .string()
+  .overwrite((value) => value.replace(' ', 'T'))
+  .pipe(timestampSchema);
 const idSchema = z.string().min(1);
 const sortIndexSchema = z.int().min(-MAX_SORT_INDEX).max(MAX_SORT_INDEX);
 
@@ -39,20 +44,21 @@ const taskSchema = taskDraftSchema
   .omit({ tagNames: true, categoryName: true })
   .extend({
     id: idSchema,
+    dueAt: instantSchema.nullable(),
     tagIds: z.array(idSchema),
     categoryId: idSchema.nullable(),
     sortIndex: sortIndexSchema,
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-    completedAt: timestampSchema.nullable(),
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+    completedAt: instantSchema.nullable(),
     source: z.enum(TASK_SOURCES),
     phase: z.string().nullable(),
     dependsOn: z.array(idSchema),
     subtasks: createListSchema(subtaskSchema),
     repeatFrequency: taskDraftSchema.shape.repeatFrequency.default(null),
-    repeatAnchorAt: timestampSchema.nullable().default(null),
+    repeatAnchorAt: instantSchema.nullable().default(null),
     hasSuccessor: z.boolean().default(false),
-    snoozedUntil: timestampSchema.nullable().default(null),
+    snoozedUntil: instantSchema.nullable().default(null),
   })
   .refine(({ status, completedAt }) => (status === 'done') === (completedAt !== null), {
     path: ['completedAt'],
@@ -62,13 +68,11 @@ const taskSchema = taskDraftSchema
     path: ['dueAt'],
     error: 'A repeating task needs a due date.',
   })
-  .transform(
-    (task): Task => ({
-      ...task,
-      subtasks: task.subtasks.map((subtask) => ({ ...subtask, taskId: task.id })),
-      repeatAnchorAt: task.repeatFrequency && (task.repeatAnchorAt ?? task.dueAt),
-    }),
-  );
+  .transform((task): Task => ({
+    ...task,
+    subtasks: task.subtasks.map((subtask) => ({ ...subtask, taskId: task.id })),
+    repeatAnchorAt: task.repeatFrequency && (task.repeatAnchorAt ?? task.dueAt),
+  }));
 
 const tagSchema = z.object({
   id: idSchema,
@@ -81,7 +85,7 @@ const aiRequestSchema = z.object({
   mode: z.enum(['create', 'plan', 'analyze', 'voice']),
   prompt: z.string(),
   status: z.enum(['succeeded', 'failed']),
-  createdAt: timestampSchema,
+  createdAt: instantSchema,
   errorMessage: z.string().nullable(),
 });
 
@@ -98,7 +102,7 @@ export const exportHeaderSchema = z.object({
 
 /** Unknown keys are dropped at every level. */
 export const exportFileSchema = exportHeaderSchema.extend({
-  exportedAt: timestampSchema,
+  exportedAt: instantSchema,
   settings: portableSettingsSchema,
   tags: createListSchema(tagSchema),
   categories: createListSchema(z.object({ id: idSchema, name: categoryNameSchema })),

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import {
+  EXPORT_FORMAT,
   EXPORT_VERSION,
   type ExportFile,
   exportFileSchema,
@@ -11,13 +12,7 @@ export const MAX_IMPORT_MEGABYTES = 100;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1_000_000;
 
 export type ImportFailure =
-  | 'tooLarge'
-  | 'unreadable'
-  | 'empty'
-  | 'damaged'
-  | 'foreign'
-  | 'newerVersion'
-  | 'invalid';
+  'tooLarge' | 'unreadable' | 'empty' | 'damaged' | 'foreign' | 'newerVersion' | 'invalid';
 
 export class ImportFileError extends Error {
   constructor(
@@ -37,7 +32,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(json);
   } catch {
-    throw new ImportFileError(json.startsWith('{') ? 'damaged' : 'foreign');
+    const resemblesExport = json.startsWith('{') || json.includes(`"${EXPORT_FORMAT}"`);
+    throw new ImportFileError(resemblesExport ? 'damaged' : 'foreign');
   }
 }
 
@@ -59,6 +55,7 @@ export function parseExportFile(text: string): ExportFile {
   }
 
   const { data, error } = exportFileSchema.safeParse(value);
-  if (!data) throw new ImportFileError('invalid', error.issues.map(describeIssue)[0]);
+  if (!data)
+    throw new ImportFileError('invalid', error.issues[0] && describeIssue(error.issues[0]));
   return data;
 }

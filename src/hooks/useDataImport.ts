@@ -73,7 +73,9 @@ export function useDataImport(): DataImport {
       (summary) => {
         playSuccessHaptic();
         closeImport();
-        dispatch(toastActions.showToast({ message: describeImportResult(summary), tone: 'success' }));
+        dispatch(
+          toastActions.showToast({ message: describeImportResult(summary), tone: 'success' }),
+        );
       },
       (error: unknown) => {
         playErrorHaptic();

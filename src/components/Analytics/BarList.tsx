@@ -35,7 +35,13 @@ export function BarList({ rows }: { rows: readonly BarRow[] }): ReactNode {
             {row.label}
           </Text>
           <HorizontalBar hasTrack segments={[row]} maxCount={maxCount} style={styles.bar} />
-          <Text variant="label" weight="semibold" align="right" isTabular style={{ minWidth: countWidth }}>
+          <Text
+            variant="label"
+            weight="semibold"
+            align="right"
+            isTabular
+            style={{ minWidth: countWidth }}
+          >
             {row.count.toLocaleString()}
           </Text>
         </View>

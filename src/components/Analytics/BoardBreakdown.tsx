@@ -90,14 +90,12 @@ function PriorityCard({ report }: ReportProps): ReactNode {
 function CategoryCard({ report }: ReportProps): ReactNode {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const rows = report.categoryCounts.map(
-    ({ id, name, count }): BarRow => ({
-      key: id ?? '',
-      count,
-      label: name,
-      color: id === null ? 'textSecondary' : 'accent',
-    }),
-  );
+  const rows = report.categoryCounts.map(({ id, name, count }): BarRow => ({
+    key: id ?? '',
+    count,
+    label: name,
+    color: id === null ? 'textSecondary' : 'accent',
+  }));
   const collapsedRows = rows.filter(({ key }, index) => index < COLLAPSED_CATEGORY_COUNT || !key);
 
   return (

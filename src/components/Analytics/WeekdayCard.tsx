@@ -68,7 +68,13 @@ export function WeekdayCard({ report }: { report: AnalyticsReport }): ReactNode 
   );
 }
 
-function WeekdayBar({ fraction, isSelected }: { fraction: number; isSelected: boolean }): ReactNode {
+function WeekdayBar({
+  fraction,
+  isSelected,
+}: {
+  fraction: number;
+  isSelected: boolean;
+}): ReactNode {
   const { colors, radius } = useTheme();
   const barHeight = useAnimatedNumber(Math.max(fraction * CHART_HEIGHT, MIN_BAR_HEIGHT));
   const barProps = useAnimatedProps(() => ({

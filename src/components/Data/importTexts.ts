@@ -19,11 +19,11 @@ export const IMPORT_FAILURE_TEXTS: Record<ImportFailure, { title: string; messag
   },
   damaged: {
     title: 'This file is incomplete or damaged',
-    message: 'It was cut short, or an edit broke it. Download or export it again.',
+    message: 'It was cut short, or an edit broke its JSON. Download or export it again.',
   },
   foreign: {
     title: 'This isn’t a Lanewise export',
-    message: 'Choose a JSON file made with Export data, in the UTF-8 encoding it came in.',
+    message: 'Choose a JSON file that was made with Export data.',
   },
   newerVersion: {
     title: 'Update Lanewise to import this file',

@@ -1,0 +1,84 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { EXPORT_V1 } from '../../../test/exportFixture';
+import { renderApp, type RenderedApp } from '../../../test/renderApp';
+
+let app: RenderedApp;
+
+async function pressButton(name: string) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+  await app.waitForIdle();
+}
+
+async function pickText(text: string, buttonName = 'Import') {
+  app.services.files.setFileToPick({ name: 'backup.json', text });
+  await pressButton(buttonName);
+}
+
+beforeEach(async () => {
+  app = await renderApp();
+  await app.navigate('Tabs', { screen: 'Settings' });
+});
+
+it('offers the export in the share sheet', async () => {
+  await pressButton('Export data');
+
+  expect(app.services.files.sharedFiles).toMatchObject([
+    { name: expect.stringMatching(/^lanewise-\d{4}-\d\d-\d\d\.json$/) },
+  ]);
+});
+
+it.each([
+  ['Export data', /^Couldn’t export/],
+  ['Import', /^Couldn’t open that file/],
+])('says so when the system dialog of %s fails', async (buttonName, message) => {
+  app.services.files.setError(new Error('Unavailable'));
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+it('previews a file, and imports it only after confirmation', async () => {
+  await pickText(EXPORT_V1);
+  expect(await screen.findByText('New tasks')).toBeOnTheScreen();
+  expect(await app.getStoredTasks()).toEqual([]);
+
+  await pressButton('Import 4 tasks');
+
+  expect(await screen.findByText('Imported 4 tasks')).toBeOnTheScreen();
+  expect(await app.getStoredTasks()).toHaveLength(4);
+});
+
+it('names the cause of a rejection, and accepts another file', async () => {
+  await pickText(EXPORT_V1.slice(0, 500));
+  expect(await screen.findByText('This file is incomplete or damaged')).toBeOnTheScreen();
+
+  await pickText(EXPORT_V1, 'Choose another file');
+
+  expect(await screen.findByText('New tasks')).toBeOnTheScreen();
+});
+
+it('keeps the preview after a failed save, for another attempt', async () => {
+  const driver = await app.services.openDatabase();
+  await driver.exec(`CREATE TRIGGER fail BEFORE INSERT ON tasks
+    BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`);
+  await pickText(EXPORT_V1);
+  await pressButton('Import 4 tasks');
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+  await driver.exec('DROP TRIGGER fail');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Imported 4 tasks')).toBeOnTheScreen();
+});
+
+it('has crash reports off until the user turns them on', async () => {
+  const getSwitch = () => screen.getByRole('switch', { name: 'Send crash reports' });
+  expect(getSwitch()).not.toBeChecked();
+
+  await fireEvent.press(getSwitch());
+  await app.waitForIdle();
+
+  expect(getSwitch()).toBeChecked();
+});
