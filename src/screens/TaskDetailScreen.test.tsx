@@ -58,6 +58,16 @@ it('shows every field', async () => {
   expect(screen.getByText('Jan 13, 4:00 PM · Jan 14, 3:00 PM')).toBeOnTheScreen();
 });
 
+it('collapses a long description until Show more is pressed', async () => {
+  const description = 'Revenue and churn. '.repeat(40).trim();
+  await openTaskDetail(buildTestTask({ description }));
+  expect(screen.getByText(description)).toHaveProp('numberOfLines', 5);
+
+  await pressButton('Show more');
+
+  expect(screen.getByText(description)).not.toHaveProp('numberOfLines');
+});
+
 it('marks a passed due date as overdue', async () => {
   await openTaskDetail(buildTestTask({ dueAt: getTimestampInHours(-2) }));
 

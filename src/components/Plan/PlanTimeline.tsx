@@ -107,6 +107,8 @@ function StartDateRow({ startDay, onChange }: StartDateRowProps): ReactNode {
         onPress={() => setIsPickerOpen(true)}
       />
       <DateTimePicker
+        mode="date"
+        title="Start date"
         isOpen={isPickerOpen}
         value={startDay}
         onConfirm={(date) => {

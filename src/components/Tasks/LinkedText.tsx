@@ -6,16 +6,21 @@ import { createStyleHook } from '@/theme';
 
 interface LinkedTextProps {
   text: string;
+  maxLineCount?: number;
   onOpenUrl: (url: string) => void;
 }
 
 /** A paragraph of user text whose http and https links are pressable. */
-export function LinkedText({ text, onOpenUrl }: LinkedTextProps): ReactNode {
+export function LinkedText({ text, maxLineCount, onOpenUrl }: LinkedTextProps): ReactNode {
   const styles = useStyles();
   const links = findLinks(text);
 
   return (
-    <Text color="textSecondary" selectable>
+    <Text
+      color="textSecondary"
+      numberOfLines={maxLineCount}
+      selectable={maxLineCount === undefined}
+    >
       {links.map(({ url, start }, index) => (
         <Fragment key={start}>
           {text.slice(links[index - 1]?.end ?? 0, start)}

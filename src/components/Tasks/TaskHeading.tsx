@@ -1,12 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { PriorityBadge, TagBadge, Text } from '@/components/ui';
+import { Button, PriorityBadge, TagBadge, Text } from '@/components/ui';
 import type { Tag } from '@/domain/tag';
 import type { Task } from '@/domain/task';
 import { createStyleHook } from '@/theme';
 
 import { LinkedText } from './LinkedText';
+
+const COLLAPSED_LINE_COUNT = 5;
+/** A description over this length needs more than `COLLAPSED_LINE_COUNT` lines on a phone. */
+const COLLAPSIBLE_LENGTH = 320;
 
 interface TaskHeadingProps {
   task: Task;
@@ -18,6 +22,12 @@ interface TaskHeadingProps {
 /** A task's title, priority, tags and description. */
 export function TaskHeading({ task, tags, onOpenUrl }: TaskHeadingProps): ReactNode {
   const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const description = task.description.trim();
+  const isCollapsible =
+    description.length > COLLAPSIBLE_LENGTH ||
+    description.split('\n').length > COLLAPSED_LINE_COUNT;
+
   return (
     <View style={styles.heading}>
       <Text role="heading" variant="title" selectable>
@@ -29,14 +39,28 @@ export function TaskHeading({ task, tags, onOpenUrl }: TaskHeadingProps): ReactN
           <TagBadge key={id} name={name} color={color} />
         ))}
       </View>
-      {task.description.trim() !== '' && (
-        <LinkedText text={task.description.trim()} onOpenUrl={onOpenUrl} />
+      {description !== '' && (
+        <LinkedText
+          text={description}
+          maxLineCount={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
+          onOpenUrl={onOpenUrl}
+        />
+      )}
+      {isCollapsible && (
+        <Button
+          label={isExpanded ? 'Show less' : 'Show more'}
+          variant="plain"
+          size="small"
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.expandButton}
+        />
       )}
     </View>
   );
 }
 
-const useStyles = createStyleHook(() => ({
+const useStyles = createStyleHook(({ spacing }) => ({
+  expandButton: { alignSelf: 'flex-start', marginVertical: -spacing.md, marginLeft: -spacing.sm },
   heading: { gap: 10 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));
