@@ -68,14 +68,19 @@ test('plan review', async ({ app, page }) => {
   await getButton(page, 'Edit Write the case studies').tap();
   await app.captureScreen('plan-review-edit');
   await getButton(page, 'Today').tap();
-  await getButton(page, 'Save changes').tap();
   await getButton(page, /^Stop waiting on/).scrollIntoViewIfNeeded();
   await app.captureScreen('plan-review-edit-too-early');
 });
 
 test('plan review of one task', async ({ app, page }) => {
   await app.open();
-  const tasks = [buildTask('Call the dentist', null, 1, { tagNames: ['health'] })];
+  const tasks = [
+    buildTask('Call the dentist', null, 1, {
+      description: 'Ask about the check-up in March.',
+      tagNames: ['health'],
+      subtaskTitles: ['Find the insurance card', 'Check the calendar'],
+    }),
+  ];
   await openPlan(app, buildTaskProposal({ tasks }));
   await app.captureScreen('plan-review-create');
 

@@ -44,6 +44,7 @@ test('task editor', async ({ app, page }) => {
   await app.captureScreen('task-editor-invalid');
 
   await page.getByRole('checkbox', { name: 'home' }).tap();
+  await getButton(page, 'Close tag input').tap();
   await getTextbox(page, 'Title').fill('Book the venue');
   await getButton(page, 'Tomorrow').tap();
   await app.captureScreen('task-editor');

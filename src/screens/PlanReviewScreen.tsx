@@ -7,7 +7,7 @@ import { PlanRepairBanner } from '@/components/Plan/PlanRepairBanner';
 import { PlanSectionList } from '@/components/Plan/PlanSectionList';
 import { PlanTaskSheet } from '@/components/Plan/PlanTaskSheet';
 import { PlanTimeline } from '@/components/Plan/PlanTimeline';
-import { Banner, EmptyState, Screen, StackHeader, Toast } from '@/components/ui';
+import { Banner, EmptyState, Screen, StackHeader, Text, Toast } from '@/components/ui';
 import { BOTTOM_CONTROLS_HEIGHT } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
 import { usePlanReview } from '@/hooks/usePlanReview';
@@ -67,6 +67,9 @@ export function PlanReviewScreen({ route, navigation }: RootScreenProps<'PlanRev
               onEditTask={review.openEdit}
               onRemoveTask={review.removeTask}
             />
+            <Text variant="caption" color="textSecondary" align="center">
+              Tap a task to change it before you add it.
+            </Text>
           </>
         )}
       </Screen>

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import { updateSettings } from '@/store/thunks/settings';
+import { updateTask } from '@/store/thunks/tasks';
 
 import {
   buildTestSubtasks,
@@ -178,6 +179,19 @@ describe('the Reminders row', () => {
     await pressButton('Reminders');
 
     expect(app.services.device.getSystemSettingsOpenCount()).toBe(1);
+  });
+
+  it('says that scheduling failed, and retries on a press', async () => {
+    const app = await openTaskDetail(task);
+    jest.spyOn(app.services.scheduler, 'schedule').mockRejectedValueOnce(new Error('OS error'));
+    await act(() => app.dispatch(updateTask(task.id, { dueAt: getTimestampInDays(5) })));
+    expect(await screen.findByText('Not set')).toBeOnTheScreen();
+
+    await pressButton('Reminders');
+    await app.waitForIdle();
+
+    expect(screen.queryByText('Not set')).toBeNull();
+    expect(app.services.scheduler.getArmed()).toHaveLength(2);
   });
 
   it('says that it is too late for a task due within the hour', async () => {

@@ -7,17 +7,16 @@ import { formatCount } from '@/domain/text';
 function describeDroppedLinks(links: PlanRepairs['droppedLinks']): string | null {
   const [link] = links;
   if (!link) return null;
-  if (links.length > 1)
-    return `Some tasks waited on each other, so ${links.length} links were removed.`;
-  return `Tasks waited on each other, so “${link.taskTitle}” no longer waits on “${link.dependencyTitle}”.`;
+  if (links.length > 1) return `${links.length} links between them were removed.`;
+  return `“${link.taskTitle}” no longer waits on “${link.dependencyTitle}”.`;
 }
 
 function describePostponements(postponedCount: number): string | null {
   if (postponedCount === 0) return null;
-  return `${formatCount(postponedCount, 'due date')} moved later, so that no task is due before one it waits on.`;
+  return `${formatCount(postponedCount, 'due date')} moved later to follow the task order.`;
 }
 
-/** Warns about what the app changed in the assistant's proposal. Renders nothing if nothing. */
+/** Warns about what the app changed in the assistant's proposal, if anything. */
 export function PlanRepairBanner({ repairs }: { repairs: PlanRepairs }): ReactNode {
   const [isDismissed, setIsDismissed] = useState(false);
   const message = [
@@ -28,5 +27,6 @@ export function PlanRepairBanner({ repairs }: { repairs: PlanRepairs }): ReactNo
     .join(' ');
 
   if (isDismissed || message === '') return null;
-  return <Banner message={message} onDismiss={() => setIsDismissed(true)} />;
+  const title = repairs.droppedLinks.length > 0 ? 'Some tasks waited on each other' : undefined;
+  return <Banner title={title} message={message} onDismiss={() => setIsDismissed(true)} />;
 }

@@ -49,7 +49,7 @@ export function PlanSectionList({
             <PlanTaskRow
               task={task}
               dependencies={getPlanDependencies(plan, task)}
-              isTimeShown={!hasPhases}
+              isDetailed={!hasPhases}
               onEdit={() => onEditTask(task)}
               onRemove={() => onRemoveTask(task)}
             />

@@ -18,8 +18,8 @@ import { createStyleHook } from '@/theme';
 interface PlanTaskRowProps {
   task: PlanTask;
   dependencies: readonly PlanTask[];
-  /** Otherwise the time is shown only for a task that is due within a day. */
-  isTimeShown: boolean;
+  /** Adds the description, the subtasks' titles and the time of a distant due date. */
+  isDetailed: boolean;
   onEdit: () => void;
   onRemove: () => void;
 }
@@ -30,29 +30,29 @@ interface Detail {
   color?: 'danger';
 }
 
-function describeDependencies([first, ...others]: readonly PlanTask[]): Detail | null {
-  if (!first) return null;
-  const text = others.length > 0 ? `After ${others.length + 1} tasks: ` : 'After ';
-  const titles = [first, ...others].map(({ title }) => `“${title}”`).join(', ');
-  return { icon: 'git-branch-outline', text: `${text}${titles}` };
+function describeDependencies(dependencies: readonly PlanTask[]): string {
+  const titles = dependencies.map(({ title }) => `“${title}”`).join(', ');
+  return dependencies.length > 1
+    ? `After ${dependencies.length} tasks: ${titles}`
+    : `After ${titles}`;
 }
 
 /** A proposed task. The row opens it for editing, and the × removes it. */
 export function PlanTaskRow({
   task,
   dependencies,
-  isTimeShown,
+  isDetailed,
   onEdit,
   onRemove,
 }: PlanTaskRowProps): ReactNode {
   const styles = useStyles();
   const now = useNow();
   const { formatDueDate, formatRelativeDateTime } = useDateFormatter();
-  const { title, priority, dueAt, subtaskTitles, tagNames } = task;
+  const { title, description, priority, dueAt, subtaskTitles, tagNames } = task;
 
   const details: Detail[] = [];
   if (dueAt !== null) {
-    const text = (isTimeShown ? formatRelativeDateTime : formatDueDate)(dueAt, now);
+    const text = (isDetailed ? formatRelativeDateTime : formatDueDate)(dueAt, now);
     details.push(
       dueAt < now.toISOString()
         ? { icon: 'alert-circle', text: `${text} (past)`, color: 'danger' }
@@ -60,11 +60,15 @@ export function PlanTaskRow({
     );
   }
   if (subtaskTitles.length > 0) {
-    details.push({ icon: 'checkbox-outline', text: formatCount(subtaskTitles.length, 'subtask') });
+    const text = isDetailed
+      ? subtaskTitles.join(', ')
+      : formatCount(subtaskTitles.length, 'subtask');
+    details.push({ icon: 'checkbox-outline', text });
   }
   if (tagNames.length > 0) details.push({ icon: 'pricetag-outline', text: tagNames.join(', ') });
-  const dependencyDetail = describeDependencies(dependencies);
-  if (dependencyDetail) details.push(dependencyDetail);
+  if (dependencies.length > 0) {
+    details.push({ icon: 'git-branch-outline', text: describeDependencies(dependencies) });
+  }
 
   return (
     <View style={styles.row}>
@@ -79,6 +83,11 @@ export function PlanTaskRow({
         style={styles.body}
       >
         <Text variant="cardTitle">{title}</Text>
+        {isDetailed && description !== '' && (
+          <Text variant="label" weight="regular" color="textSecondary" numberOfLines={3}>
+            {description}
+          </Text>
+        )}
         <View style={styles.details}>
           <PriorityBadge priority={priority} />
           {details.map(({ icon, text, color = 'textSecondary' as const }) => (

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
 import { TaskForm } from '@/components/Tasks/TaskForm';
 import { DISCARD_CHANGES_QUESTION, useTaskForm } from '@/components/Tasks/useTaskForm';
 import {
+  Banner,
   Button,
   IconButton,
   ListGroup,
@@ -46,6 +48,8 @@ export function PlanTaskSheet({
   const { form, hasChanges } = useTaskForm(task);
   const [subtaskTitles, setSubtaskTitles] = useState(task.subtaskTitles);
   const [dependsOn, setDependsOn] = useState(task.dependsOn);
+  const dueAt = useWatch({ control: form.control, name: 'dueAt' });
+  const requiredDueAt = findRequiredDueAt(plan, { ...task, dueAt, dependsOn });
   const isGuarded =
     hasChanges || subtaskTitles !== task.subtaskTitles || dependsOn !== task.dependsOn;
 
@@ -54,19 +58,8 @@ export function PlanTaskSheet({
   }
 
   function submitDraft(draft: TaskDraft): void {
-    const edited = { ...task, ...draft, subtaskTitles, dependsOn };
-    const requiredDueAt = findRequiredDueAt(plan, edited);
-    if (requiredDueAt === null) return onSave(edited);
-
-    const dueLabel = dateFormatter.formatDateTime(requiredDueAt, now);
-    const message = `It waits on a task due ${dueLabel}. Pick a later date, or remove that link.`;
-    form.setError('dueAt', { message });
-    playErrorHaptic();
-  }
-
-  function removeDependency(dependsOnId: string): void {
-    setDependsOn(dependsOn.filter((id) => id !== dependsOnId));
-    form.clearErrors('dueAt');
+    if (requiredDueAt === null) onSave({ ...task, ...draft, subtaskTitles, dependsOn });
+    else playErrorHaptic();
   }
 
   return (
@@ -77,10 +70,18 @@ export function PlanTaskSheet({
       isGuarded={isGuarded}
       onClose={() => void requestClose()}
       footer={
-        <Button
-          label="Save changes"
-          onPress={() => void form.handleSubmit(submitDraft, playErrorHaptic)()}
-        />
+        <>
+          {requiredDueAt !== null && (
+            <Banner
+              tone="danger"
+              message={`It waits on a task due ${dateFormatter.formatDateTime(requiredDueAt, now)}. Pick a later date, or remove the link under Waits on.`}
+            />
+          )}
+          <Button
+            label="Save changes"
+            onPress={() => void form.handleSubmit(submitDraft, playErrorHaptic)()}
+          />
+        </>
       }
     >
       <TaskForm control={form.control} labels={labels} reminderBlocker={reminderBlocker} />
@@ -97,7 +98,7 @@ export function PlanTaskSheet({
         removeLabel="Stop waiting on"
         items={getPlanDependencies(plan, { dependsOn }).map(({ id, title }) => ({
           title,
-          onRemove: () => removeDependency(id),
+          onRemove: () => setDependsOn(dependsOn.filter((otherId) => otherId !== id)),
         }))}
       />
     </Sheet>

@@ -47,7 +47,7 @@ export function DueDateField({ value, onChange }: DueDateFieldProps): ReactNode 
           />
         ))}
         <Chip
-          icon="calendar-outline"
+          icon={value === null ? 'calendar-outline' : undefined}
           label={valueLabel ?? 'Pick a date'}
           aria-label={valueLabel === null ? 'Pick a date' : `Due ${valueLabel}`}
           isSelected={value !== null}

@@ -14,13 +14,11 @@ interface LinkedTextProps {
 export function LinkedText({ text, maxLineCount, onOpenUrl }: LinkedTextProps): ReactNode {
   const styles = useStyles();
   const links = findLinks(text);
+  // On Android, selectable text can swallow a link's press and ignore `numberOfLines`.
+  const isSelectable = links.length === 0 && maxLineCount === undefined;
 
   return (
-    <Text
-      color="textSecondary"
-      numberOfLines={maxLineCount}
-      selectable={maxLineCount === undefined}
-    >
+    <Text color="textSecondary" numberOfLines={maxLineCount} selectable={isSelectable}>
       {links.map(({ url, start }, index) => (
         <Fragment key={start}>
           {text.slice(links[index - 1]?.end ?? 0, start)}

@@ -174,11 +174,22 @@ function ReorderableRow({
         </GestureDetector>
         <Divider />
       </Animated.View>
+      {isLifted && <View style={styles.liftedFrame} />}
     </Animated.View>
   );
 }
 
-const useStyles = createStyleHook(({ colors, shadows }) => ({
+const useStyles = createStyleHook(({ colors, radius, shadows }) => ({
   row: { position: 'absolute', top: 0, right: 0, left: 0, backgroundColor: colors.card },
-  draggedRow: { zIndex: 1, boxShadow: shadows.floating },
+  draggedRow: { zIndex: 1 },
+  liftedFrame: {
+    position: 'absolute',
+    inset: 0,
+    zIndex: 1,
+    pointerEvents: 'none',
+    borderRadius: radius.panel - 1,
+    borderWidth: 1.5,
+    borderColor: colors.primary,
+    boxShadow: shadows.floating,
+  },
 }));

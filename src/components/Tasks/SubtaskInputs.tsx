@@ -80,6 +80,7 @@ export function RenameSubtaskRow({ subtask, onRename, onClose }: RenameSubtaskRo
   return (
     <InputRow
       leading={<CheckboxMark isChecked={subtask.done} />}
+      isHighlighted
       label="Subtask title"
       value={text}
       autoFocus
@@ -94,14 +95,15 @@ export function RenameSubtaskRow({ subtask, onRename, onClose }: RenameSubtaskRo
 
 interface InputRowProps extends TextInputProps {
   leading: ReactNode;
+  isHighlighted?: boolean;
   value: string;
 }
 
-function InputRow({ leading, ...inputProps }: InputRowProps): ReactNode {
+function InputRow({ leading, isHighlighted, ...inputProps }: InputRowProps): ReactNode {
   const styles = useSubtaskRowStyles();
   const error = findTitleError(inputProps.value);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isHighlighted && styles.editedRow]}>
       <View style={styles.leading}>{leading}</View>
       <View style={styles.body}>
         <TextInput {...inputProps} accessibilityHint={error} style={styles.title} />

@@ -36,9 +36,7 @@ export function SubtaskRow({
   return (
     <SwipeToDelete testID={`swipe-${id}`} label={`Delete ${title}`} onDelete={onDelete}>
       <View style={styles.row}>
-        <View style={styles.leading}>
-          <Checkbox label={title} isChecked={done} onChange={onToggle} />
-        </View>
+        <Checkbox label={title} isChecked={done} onChange={onToggle} />
         <PressableScale
           aria-label={`Rename ${title}`}
           pressedScale={1}

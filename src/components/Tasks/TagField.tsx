@@ -131,7 +131,6 @@ export function TagField({ tags, value, onChange, inputRef }: TagFieldProps): Re
           submitBehavior="submit"
           onChangeText={changeText}
           onSubmitEditing={submitText}
-          onBlur={() => !error && setEntry(null)}
           trailing={
             <IconButton
               icon={typedName ? 'add-circle' : 'close'}

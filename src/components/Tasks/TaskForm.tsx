@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
-import {
-  FieldMessage,
-  ListGroup,
-  PriorityControl,
-  Section,
-  StatusControl,
-  TextField,
-} from '@/components/ui';
+import { ListGroup, PriorityControl, Section, StatusControl, TextField } from '@/components/ui';
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import type { Labels } from '@/domain/labels';
 import type { ReminderBlocker } from '@/domain/reminderStatus';
@@ -57,20 +50,14 @@ export function TaskForm({
           render={({ field }) => <StatusControl value={field.value} onChange={field.onChange} />}
         />
       </Section>
-      <Controller
-        control={control}
-        name="dueAt"
-        render={({ field, fieldState: { error } }) => (
-          <Section variant="label" title="Due">
-            <DueDateField value={field.value} onChange={field.onChange} />
-            {error ? (
-              <FieldMessage error={error.message} />
-            ) : (
-              <ReminderHint status={status} dueAt={field.value} blocker={reminderBlocker} />
-            )}
-          </Section>
-        )}
-      />
+      <Section variant="label" title="Due">
+        <Controller
+          control={control}
+          name="dueAt"
+          render={({ field }) => <DueDateField value={field.value} onChange={field.onChange} />}
+        />
+        <ReminderHint status={status} dueAt={dueAt} blocker={reminderBlocker} />
+      </Section>
       <Section variant="label" title="Tags">
         <Controller
           control={control}

@@ -8,7 +8,7 @@ export const NO_REMINDER_TEXTS: Record<UnscheduledKind, { value: string; reason?
   done: { value: 'None', reason: 'This task is done.' },
   tooLate: { value: 'None', reason: 'Both reminder times have passed.' },
   off: { value: 'Off', reason: 'Reminders are turned off in Settings.' },
-  denied: { value: 'Blocked', reason: 'Notifications are off in your phone’s settings.' },
-  undetermined: { value: 'Not allowed yet', reason: 'Lanewise needs your OK to notify you.' },
+  denied: { value: 'Not allowed', reason: 'Notifications are off in your phone’s settings.' },
+  undetermined: { value: 'Not allowed yet', reason: 'Notifications need your permission.' },
   failed: { value: 'Not set', reason: 'They couldn’t be set. Tap to try again.' },
 };
