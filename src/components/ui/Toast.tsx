@@ -8,6 +8,7 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPACING } from '@/constants/theme';
@@ -15,6 +16,7 @@ import { createStyleHook, SLIDE, SPRING, useMotion } from '@/theme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useTopOverlayId } from './overlayStack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -52,10 +54,14 @@ export function Toast<Id extends string | number>({
   onDismiss,
 }: ToastProps<Id>): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // An open sheet has its fields and buttons at the bottom, so the toast moves to the top.
+  const isAtTop = useTopOverlayId() !== undefined;
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       offset={{ opened: bottomOffset - SPACING.md }}
-      style={[styles.host, { bottom: bottomOffset }]}
+      style={[styles.host, isAtTop ? { top: insets.top + SPACING.sm } : { bottom: bottomOffset }]}
     >
       {toast && <ToastCard key={toast.id} toast={toast} onDismiss={() => onDismiss(toast.id)} />}
     </KeyboardStickyView>
