@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '@/components/App/ServicesContext';
 import { useNow } from '@/components/Clock/ClockContext';
@@ -82,7 +81,6 @@ export function useVoice(): Voice {
     if (!result) return;
     const newEntries = await dispatch(buildVoiceEntries(result));
     setEntries((current) => [...current, ...newEntries]);
-    AccessibilityInfo.announceForAccessibility(result.reply);
     if (result.intent === 'analyze') {
       navigation.navigate('WorkloadReport', { question: result.transcript });
     }

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { deleteAllData } from '@/store/thunks/userData';
+
 import { buildTaskProposal } from '../../test/cannedResponses';
 import {
   buildErrorResponse,
@@ -65,6 +67,13 @@ it('says when the prompt holds no task', async () => {
   server.enqueue('/ai/run', { body: buildTaskProposal({ tasks: [] }) });
   await sendPrompt('hello');
   expect(await screen.findByText('No tasks found')).toBeVisible();
+});
+
+it('forgets the typed prompt when all data is deleted', async () => {
+  const { dispatch } = await renderPremiumApp();
+  await fireEvent.changeText(getPromptInput(), PROMPT);
+  await act(() => dispatch(deleteAllData()));
+  expect(getPromptInput()).toHaveDisplayValue('');
 });
 
 describe('pending', () => {

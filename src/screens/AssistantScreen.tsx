@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 
 import { MODE_CONTENT, MODE_OPTIONS } from '@/components/Assistant/modes';
-import { PromptBox } from '@/components/Assistant/PromptBox';
+import { PROMPT_BOX_CLEARANCE, PromptBox } from '@/components/Assistant/PromptBox';
 import { RequestFailureBanner } from '@/components/Assistant/RequestFailureBanner';
 import { RequestHistory } from '@/components/Assistant/RequestHistory';
 import { RequestProgressCard } from '@/components/Assistant/RequestProgressCard';
@@ -9,6 +9,7 @@ import {
   Banner,
   Chip,
   ChipRow,
+  EmptyState,
   LargeHeader,
   Screen,
   type ScreenScrollView,
@@ -17,11 +18,23 @@ import {
 } from '@/components/ui';
 import { formatCount } from '@/domain/text';
 import { useAssistant } from '@/hooks/useAssistant';
+import { useAppSelector } from '@/hooks/useStore';
 
 import { PremiumGate } from './PremiumGate';
 
-/** The hook stays mounted behind the paywall, so the prompt survives a lapse of Premium. */
+const SCROLL_PROPS = {
+  keyboardDismissMode: 'on-drag',
+  bottomOffset: PROMPT_BOX_CLEARANCE,
+} as const;
+
 export function AssistantScreen(): ReactNode {
+  // Deleting all data remounts the tab, which drops its prompt and any pending request.
+  const resetCount = useAppSelector((state) => state.assistant.resetCount);
+  return <AssistantTab key={resetCount} />;
+}
+
+/** The hook stays mounted behind the paywall, so the prompt survives a lapse of Premium. */
+function AssistantTab(): ReactNode {
   const scrollRef = useRef<ScreenScrollView>(null);
   const assistant = useAssistant(scrollRef);
   const { mode, prompt, request, history, unopenedProposal } = assistant;
@@ -32,7 +45,7 @@ export function AssistantScreen(): ReactNode {
       <Screen
         isScrollable
         scrollRef={scrollRef}
-        scrollProps={{ keyboardDismissMode: 'on-drag' }}
+        scrollProps={SCROLL_PROPS}
         header={<LargeHeader title="Assistant" status="Nothing is sent until you ask" />}
       >
         <SegmentedControl
@@ -94,6 +107,13 @@ export function AssistantScreen(): ReactNode {
               ))}
             </ChipRow>
           </Section>
+        )}
+        {history.length === 0 && !isPending && (
+          <EmptyState
+            illustration="assistant"
+            title="You have the last word"
+            message="Review every answer before it changes your board. Your recent requests will appear here."
+          />
         )}
         {history.length > 0 && !isPending && (
           <RequestHistory

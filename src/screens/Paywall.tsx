@@ -58,7 +58,7 @@ export function Paywall({ onClose }: { onClose?: () => void }): ReactNode {
             isDisabled={!isOnline || !selectedProduct || pendingOperation === 'restore'}
             onPress={paywall.purchaseSelectedPlan}
           />
-          <View>
+          <View style={styles.smallPrint}>
             {selectedProduct && (
               <Text variant="caption" color="textSecondary" align="center">
                 {describeRenewalTerms(selectedProduct, hasTrial)}
@@ -89,5 +89,7 @@ export function Paywall({ onClose }: { onClose?: () => void }): ReactNode {
 const useStyles = createStyleHook(({ spacing }) => ({
   content: { justifyContent: 'center', maxWidth: 480, paddingBottom: spacing.xs },
   offer: { gap: spacing.md },
+  // Reserves the height of the terms, so that nothing moves when the prices arrive.
+  smallPrint: { minHeight: 76, justifyContent: 'flex-end' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 }));

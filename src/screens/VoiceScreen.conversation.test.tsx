@@ -70,6 +70,7 @@ it('asks which task when several match', async () => {
   const bill = buildTestTask({ title: 'Pay the dentist' });
   const app = await renderAndSpeakChange({ status: 'blocked' }, [DENTIST, bill]);
   expect(screen.getByText('2 tasks match “dentist”. Which one?')).toBeOnTheScreen();
+  expect(screen.queryByText(buildVoiceResult().reply)).toBeNull();
   await pressButton('Pay the dentist');
   await pressButton('Update task: Pay the dentist');
   await waitFor(() => expect(app.getColumnTitles('blocked')).toEqual(['Pay the dentist']));

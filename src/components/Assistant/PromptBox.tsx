@@ -7,6 +7,9 @@ import { createStyleHook } from '@/theme';
 
 import { MODE_CONTENT } from './modes';
 
+/** The distance from the first line of text to the bottom of the box, which holds Send. */
+export const PROMPT_BOX_CLEARANCE = 148;
+
 interface PromptBoxProps {
   mode: PromptMode;
   prompt: string;
@@ -30,54 +33,62 @@ export function PromptBox({
 }: PromptBoxProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const { placeholder, disclosure } = MODE_CONTENT[mode];
+  const { placeholder, disclosure, footnote } = MODE_CONTENT[mode];
 
   return (
-    <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
-      <TextInput
-        multiline
-        label="Request"
-        variant="prompt"
-        placeholder={placeholder}
-        value={prompt}
-        readOnly={isPending}
-        onChangeText={onChangePrompt}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={styles.input}
-      />
-      <FieldMessage
-        error={error}
-        characterLimit={MAX_PROMPT_LENGTH}
-        characterCount={prompt.length}
-      />
-      <View style={styles.footer}>
-        <View style={styles.disclosure}>
-          <Icon name="lock-closed-outline" size={14} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" style={styles.disclosureText}>
-            {disclosure}
-          </Text>
+    <View style={styles.container}>
+      <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
+        <TextInput
+          multiline
+          label="Request"
+          variant="prompt"
+          placeholder={placeholder}
+          value={prompt}
+          readOnly={isPending}
+          onChangeText={onChangePrompt}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+        />
+        <FieldMessage
+          error={error}
+          characterLimit={MAX_PROMPT_LENGTH}
+          characterCount={prompt.length}
+        />
+        <View style={styles.footer}>
+          <View style={styles.disclosure}>
+            <Icon name="lock-closed-outline" size={14} color="textSecondary" />
+            <Text variant="caption" color="textSecondary" style={styles.disclosureText}>
+              {disclosure}
+            </Text>
+          </View>
+          <IconButton
+            icon="mic"
+            label="Voice Mode"
+            variant="tinted"
+            isDisabled={isPending}
+            onPress={onOpenVoice}
+          />
+          <IconButton
+            icon="arrow-up"
+            label="Send"
+            variant="primary"
+            isDisabled={!canSend}
+            onPress={onSend}
+          />
         </View>
-        <IconButton
-          icon="mic"
-          label="Voice Mode"
-          variant="tinted"
-          isDisabled={isPending}
-          onPress={onOpenVoice}
-        />
-        <IconButton
-          icon="arrow-up"
-          label="Send"
-          variant="primary"
-          isDisabled={!canSend}
-          onPress={onSend}
-        />
       </View>
+      {footnote && (
+        <Text variant="caption" color="textSecondary">
+          {footnote}
+        </Text>
+      )}
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors, radius, shadows, spacing }) => ({
+  container: { gap: spacing.sm },
   box: {
     gap: spacing.sm,
     padding: spacing.lg,

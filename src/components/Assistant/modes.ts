@@ -24,14 +24,16 @@ interface ModeContent {
   placeholder: string;
   /** What leaves the phone when the user sends the request. */
   disclosure: string;
+  /** Spells out a `disclosure` that is too long for the prompt box. */
+  footnote?: string;
   suggestions: { label: string; prompt: string }[];
 }
 
-const TEXT_DISCLOSURE = 'Sends this text, the time and your time zone';
+const TEXT_DISCLOSURE = 'Sends this text and your local time';
 
 export const MODE_CONTENT: Record<PromptMode, ModeContent> = {
   create: {
-    placeholder: 'What do you need to do? Add dates and details in your own words.',
+    placeholder: 'What do you need to do, and by when?',
     disclosure: TEXT_DISCLOSURE,
     suggestions: [
       { label: 'Book the dentist', prompt: 'Call the dentist tomorrow at 5pm' },
@@ -43,7 +45,7 @@ export const MODE_CONTENT: Record<PromptMode, ModeContent> = {
     ],
   },
   plan: {
-    placeholder: 'Describe the project, its deadline and the time you have for it.',
+    placeholder: 'Describe a project and its deadline',
     disclosure: TEXT_DISCLOSURE,
     suggestions: [
       { label: 'Move house in six weeks', prompt: 'Move house in six weeks' },
@@ -58,9 +60,10 @@ export const MODE_CONTENT: Record<PromptMode, ModeContent> = {
     ],
   },
   analyze: {
-    placeholder: 'Ask about your workload, or just send for a full report.',
-    disclosure:
-      'Sends this text, the time and each open task’s title, status, priority, due date and subtask counts. Never notes.',
+    placeholder: 'Ask a question, or just tap send',
+    disclosure: 'Sends a summary of your open tasks',
+    footnote:
+      'Sent with this text and your local time: each open task’s title, status, priority, due date and subtask counts. Never notes.',
     suggestions: [
       { label: 'What comes first?', prompt: 'What should I do first?' },
       { label: 'Am I overloaded?', prompt: 'Am I taking on too much this week?' },

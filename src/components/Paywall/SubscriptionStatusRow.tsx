@@ -14,7 +14,7 @@ export function SubscriptionStatusRow({
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <AppMark />
+      <AppMark size={44} />
       <View style={styles.body}>
         <View accessible style={styles.texts}>
           <Text variant="cardTitle">{title}</Text>
@@ -31,7 +31,6 @@ export function SubscriptionStatusRow({
 const useStyles = createStyleHook(({ spacing }) => ({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
 import {
-  Banner,
   Icon,
   ListGroup,
   ListRow,
@@ -44,7 +43,7 @@ export function ChangeCard({
 
   if (matchCount === 0) {
     const message = `No task matches “${change.taskQuery}”. Try again with words from its title.`;
-    return <Banner tone="neutral" icon="search" message={message} />;
+    return <MessageBubble speaker="assistant" text={message} />;
   }
 
   if (!task) {
@@ -76,7 +75,7 @@ export function ChangeCard({
 
   const { status, priority, dueAt } = getChangedFields(change, task, now);
   if (!status && !priority && dueAt === undefined) {
-    return <Banner tone="neutral" message={`“${task.title}” is already that way.`} />;
+    return <MessageBubble speaker="assistant" text={`“${task.title}” is already that way.`} />;
   }
 
   return (

@@ -70,6 +70,8 @@ export function Conversation({
     <ScrollView
       ref={scrollRef}
       onContentSizeChange={scrollToNewEntries}
+      // The level meter and notices shrink the view, which would hide the newest card.
+      onLayout={() => entries.length > 0 && scrollRef.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={styles.content}
     >
       {entries.length === 0 && <VoiceWelcome />}

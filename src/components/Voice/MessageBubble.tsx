@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import type { MessageEntry } from '@/domain/voiceConversation';
@@ -11,6 +11,10 @@ export function MessageBubble({
 }: Pick<MessageEntry, 'speaker' | 'text'>): ReactNode {
   const styles = useStyles();
   const isUser = speaker === 'user';
+  useEffect(() => {
+    if (!isUser) AccessibilityInfo.announceForAccessibility(text);
+  }, [isUser, text]);
+
   return (
     <View style={[styles.bubble, styles[speaker]]}>
       <Text

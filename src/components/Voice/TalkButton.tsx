@@ -113,11 +113,11 @@ export function TalkButton({
   );
 }
 
-const useStyles = createStyleHook(({ radius }) => {
+const useStyles = createStyleHook(({ radius, spacing }) => {
   const circle = { width: BUTTON_SIZE, height: BUTTON_SIZE, borderRadius: radius.pill };
   const centered = { alignItems: 'center', justifyContent: 'center' } as const;
   return {
-    container: { alignItems: 'center' },
+    container: { alignItems: 'center', gap: spacing.xs },
     target: { ...centered, width: BUTTON_SIZE * MAX_HALO_SCALE, aspectRatio: 1 },
     disabled: { opacity: 0.4 },
     halo: { ...circle, position: 'absolute' },

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListGroup, ListRow, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { createStyleHook } from '@/theme';
+
+const EXAMPLES = ['Pay the rent on Friday', 'Mark the invoice done', 'How is my workload?'];
 
 export function VoiceWelcome(): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.welcome}>
-      <View style={styles.texts}>
+      <View style={styles.heading}>
         <Text role="heading" variant="title" align="center">
           What’s on your mind?
         </Text>
@@ -16,16 +18,17 @@ export function VoiceWelcome(): ReactNode {
           Nothing changes until you confirm it.
         </Text>
       </View>
-      <ListGroup>
-        <ListRow icon="add-circle-outline" iconColor="primary" title="“Pay the rent on Friday”" />
-        <ListRow
-          icon="checkmark-circle-outline"
-          iconColor="primary"
-          title="“Mark the invoice done”"
-        />
-        <ListRow icon="pulse" iconColor="primary" title="“How is my workload?”" />
-      </ListGroup>
-      <Text variant="caption" color="textSecondary" align="center">
+      <View accessible style={styles.examples}>
+        <Text variant="label" color="textSecondary" align="center">
+          Try saying
+        </Text>
+        {EXAMPLES.map((example) => (
+          <Text key={example} variant="prompt" align="center">
+            “{example}”
+          </Text>
+        ))}
+      </View>
+      <Text variant="caption" color="textSecondary" align="center" style={styles.disclosure}>
         Your recording is sent to be transcribed, then deleted. Asking about your workload also
         sends a summary of your open tasks.
       </Text>
@@ -34,6 +37,8 @@ export function VoiceWelcome(): ReactNode {
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  welcome: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  texts: { gap: spacing.xs },
+  welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  heading: { gap: spacing.xs },
+  examples: { gap: spacing.sm },
+  disclosure: { maxWidth: 300 },
 }));

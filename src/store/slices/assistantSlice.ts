@@ -8,9 +8,11 @@ interface AssistantState {
   /** Newest first. */
   history: AiRequest[];
   isOnline: boolean;
+  /** How often all data was deleted since launch. */
+  resetCount: number;
 }
 
-const initialState: AssistantState = { history: [], isOnline: true };
+const initialState: AssistantState = { history: [], isOnline: true, resetCount: 0 };
 
 export const assistantSlice = createSlice({
   name: 'assistant',
@@ -26,6 +28,7 @@ export const assistantSlice = createSlice({
   extraReducers: (builder) =>
     builder.addCase(allDataDeleted, (state) => {
       state.history = [];
+      state.resetCount += 1;
     }),
 });
 

@@ -6,7 +6,13 @@ import type { Task } from '@/domain/task';
 import { matchTasksByTitle } from '@/domain/taskMatching';
 import type { ProposedChange, VoiceResult } from '@/domain/taskProposal';
 import { getChangedFields } from '@/domain/voiceChange';
-import { buildChangeEntry, type NewTaskEntry, type VoiceEntry } from '@/domain/voiceConversation';
+import {
+  buildChangeEntry,
+  type ChangeEntry,
+  type MessageEntry,
+  type NewTaskEntry,
+  type VoiceEntry,
+} from '@/domain/voiceConversation';
 
 import { selectOpenTasks } from '../selectors';
 import { getStatusChangeToast } from '../statusChangeToast';
@@ -29,22 +35,32 @@ const findNamedTasks =
     return matchTasksByTitle(taskQuery, doneTasks);
   };
 
+function buildMessages(speaker: MessageEntry['speaker'], text: string): MessageEntry[] {
+  return text === '' ? [] : [{ kind: 'message', id: createId(), speaker, text }];
+}
+
 /** Turns the server's answer into conversation entries. Tasks are matched on the device. */
 export const buildVoiceEntries =
   ({ transcript, reply, tasks, changes }: VoiceResult): AppThunk<Promise<VoiceEntry[]>> =>
   async (dispatch) => {
-    const entries: VoiceEntry[] = [];
-    if (transcript)
-      entries.push({ kind: 'message', id: createId(), speaker: 'user', text: transcript });
-    if (reply) entries.push({ kind: 'message', id: createId(), speaker: 'assistant', text: reply });
-    for (const task of tasks) {
-      entries.push({ kind: 'newTask', id: createId(), task, resolution: 'open' });
-    }
+    const cards: (NewTaskEntry | ChangeEntry)[] = tasks.map((task) => ({
+      kind: 'newTask',
+      id: createId(),
+      task,
+      resolution: 'open',
+    }));
     for (const change of changes) {
       const matches = await dispatch(findNamedTasks(change.taskQuery));
-      entries.push(buildChangeEntry(createId(), change, matches));
+      cards.push(buildChangeEntry(createId(), change, matches));
     }
-    return entries;
+
+    // The server cannot see the board, so its reply assumes that each change has one task.
+    const isReplyValid = cards.length === 0 || cards.some(({ task }) => task !== null);
+    return [
+      ...buildMessages('user', transcript),
+      ...buildMessages('assistant', isReplyValid ? reply : ''),
+      ...cards,
+    ];
   };
 
 export function createVoiceTask({ id, task }: NewTaskEntry): AppThunk<Promise<unknown>> {
