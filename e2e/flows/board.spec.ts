@@ -159,6 +159,71 @@ test('on a tablet a card is dragged straight into another column', async ({ app,
   await expect(getCard(page, 'blocked', 'Card 1')).toBeInViewport();
 });
 
+test('cards close the gap after a delete and reopen it after Undo', async ({
+  app,
+  page,
+  touch,
+}) => {
+  await app.open({ board: createCards(3) });
+  const firstTop = await getCardTop(page, 'Card 1');
+  const secondTop = await getCardTop(page, 'Card 2');
+  await touch.longPress(getCard(page, 'todo', 'Card 1'));
+
+  await page.getByRole('button', { name: 'Delete' }).tap();
+  await expect.poll(() => getCardTop(page, 'Card 2')).toBe(firstTop);
+
+  await page.getByRole('button', { name: 'Undo' }).tap();
+  await expect.poll(() => getCardTop(page, 'Card 2')).toBe(secondTop);
+  await expect.poll(() => getCardTop(page, 'Card 1')).toBe(firstTop);
+});
+
+test('a card that scrolls back into view does not replay its entrance', async ({
+  app,
+  page,
+  touch,
+}) => {
+  await app.open({ board: createCards(40) });
+  await touch.longPress(getCard(page, 'todo', 'Card 1'));
+  await page.getByRole('button', { name: 'Duplicate' }).tap();
+  await expect(getCard(page, 'todo', 'Card 1')).toHaveCount(2);
+  const list = page.getByTestId('card-list-todo');
+  await list.evaluate((element) => (element.scrollTop = 2000));
+  await expect(getCard(page, 'todo', 'Card 1')).toHaveCount(0);
+
+  // Reanimated plays an entrance as a CSS animation on the view inside the cell.
+  const entrances = await list.evaluateHandle((element) => {
+    const cardTexts: string[] = [];
+    element.addEventListener('animationstart', (event) => {
+      if (!(event.target as Element).matches('[data-testid="card-cell"]')) {
+        cardTexts.push((event.target as Element).textContent);
+      }
+    });
+    element.scrollTop = 0;
+    return cardTexts;
+  });
+  await expect(getCard(page, 'todo', 'Card 1')).toHaveCount(2);
+  await expect(getCard(page, 'todo', 'Card 1').last()).toBeInViewport();
+  expect(await entrances.jsonValue()).toEqual([]);
+
+  await touch.longPress(getCard(page, 'todo', 'Card 2'));
+  await page.getByRole('button', { name: 'Duplicate' }).tap();
+  await expect.poll(() => entrances.jsonValue()).toContainEqual(expect.stringContaining('Card 2'));
+});
+
+test('under Reduce Motion a lifted card neither tilts nor grows', async ({ app, page, touch }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.open({ board: createCards(2) });
+  const restingBox = await getCard(page, 'todo', 'Card 1').boundingBox();
+
+  await touch.hold(getCard(page, 'todo', 'Card 1'));
+  await touch.moveTo(getCard(page, 'todo', 'Card 2'));
+  const liftedBox = await page.getByTestId('dragged-card').boundingBox();
+  await touch.release();
+
+  expect(liftedBox?.height).toBeCloseTo(restingBox?.height ?? 0, 0);
+  await expect.poll(() => getColumnTitles(app, 'todo')).toEqual(['Card 2', 'Card 1']);
+});
+
 test('tapping the Board tab again scrolls the column to its top', async ({ app, page }) => {
   await app.open({ board: createCards(30) });
   await page.getByTestId('card-list-todo').evaluate((list) => (list.scrollTop = 900));

@@ -57,13 +57,15 @@ test('board-drag-hint', async ({ app, page }) => {
   await app.open();
   await app.dev.evaluate(
     (dev, board) => dev.loadBoard(board),
-    buildBoard([{ title: 'Book the venue' }], [], new Date()),
+    buildBoard([{ title: 'Book the venue' }, { title: 'Send the invitations' }], [], new Date()),
   );
   await app.dev.evaluate((dev) =>
     dev.store.dispatch({ type: 'settings/setSettings', payload: { hasSeenDragHint: false } }),
   );
   await expect(page.getByRole('button', { name: 'Got it' })).toBeVisible();
   await app.captureScreen('board-drag-hint');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.captureScreen('board-drag-hint-small');
 });
 
 test('board-dragging', async ({ app, page, touch }) => {

@@ -9,6 +9,9 @@ import { createStyleHook } from '@/theme';
 /** Below this window height, divided by the text scale, the hint needs the illustration's space. */
 const MIN_ILLUSTRATED_HEIGHT = 640;
 
+/** "In Progress" fills a quarter of the narrowest phone at this scale. */
+const MAX_LABEL_SCALE = 1.05;
+
 /** The first launch: all four columns at a glance, each with its add button. */
 export function EmptyBoard({ onAddTask }: { onAddTask: (status: TaskStatus) => void }): ReactNode {
   const styles = useStyles();
@@ -31,7 +34,7 @@ export function EmptyBoard({ onAddTask }: { onAddTask: (status: TaskStatus) => v
               weight="bold"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
             >
               {STATUS_LABELS[status]}
             </Text>

@@ -110,10 +110,9 @@ function SubtaskProgress({ task }: { task: Task }): ReactNode {
   const totalCount = task.subtasks.length;
   return (
     <View style={styles.progress}>
-      {/* The card's description has the count, and the key stops a recycled bar from sliding. */}
       <View aria-hidden style={styles.progressBar}>
         <ProgressBar
-          key={task.id}
+          isAnimated={false}
           label="Subtasks"
           progress={doneCount / totalCount}
           color={doneCount === totalCount ? 'success' : 'accent'}

@@ -58,7 +58,11 @@ export function useBoardScrolling(
   return {
     pagePosition,
     pageIndex: isPaged ? pageIndex : 0,
-    realignPage: () => scrollRef.current?.scrollTo({ x: snapOffsets[pageIndex], animated: false }),
+    realignPage: () => {
+      // The first column is at offset 0 at any width.
+      if (pageIndex > 0)
+        scrollRef.current?.scrollTo({ x: snapOffsets[pageIndex], animated: false });
+    },
     scrollHandler,
     showColumn: (columnIndex) => scheduleOnUI(scrollToColumn, viewport, columnIndex),
   };

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Icon, PressableScale, Text } from '@/components/ui';
+import { BOTTOM_CONTROLS_HEIGHT } from '@/constants/layout';
 import { COLUMN_PADDING } from '@/domain/boardLayout';
 import { createStyleHook, useMotion } from '@/theme';
 
+import { LIST_BOTTOM_PADDING } from '../columnRows';
 import type { ColumnViewport } from '../useBoardViewport';
 
 const ARROW_SIZE = 12;
@@ -15,18 +17,17 @@ interface DragHintProps {
   onDismiss: () => void;
 }
 
-/** Points at a column's first card and explains the long press. It floats, so no card moves. */
+/** Explains the long press, under a column's last card or, in a long column, above the pager. */
 export function DragHint({ viewport: { rows, scrollY }, onDismiss }: DragHintProps): ReactNode {
   const styles = useStyles();
   const { fadeIn } = useMotion();
-  const positionStyle = useAnimatedStyle(() => {
-    const { firstIndex, offsets } = rows.get();
-    const firstRowBottom = firstIndex === 0 ? (offsets[1] ?? 0) : 0;
-    return { transform: [{ translateY: firstRowBottom - scrollY.get() }] };
-  });
+  const spacerStyle = useAnimatedStyle(() => ({
+    height: Math.max(rows.get().contentHeight - LIST_BOTTOM_PADDING - scrollY.get(), 0),
+  }));
 
   return (
-    <Animated.View style={[styles.container, positionStyle]}>
+    <View style={styles.container}>
+      <Animated.View style={[styles.spacer, spacerStyle]} />
       <Animated.View entering={fadeIn} style={styles.bubble}>
         <View style={styles.arrow} />
         <View style={styles.message}>
@@ -41,7 +42,7 @@ export function DragHint({ viewport: { rows, scrollY }, onDismiss }: DragHintPro
           </Text>
         </PressableScale>
       </Animated.View>
-    </Animated.View>
+    </View>
   );
 }
 
@@ -49,10 +50,12 @@ const useStyles = createStyleHook(({ colors, radius, shadows, sizes, spacing }) 
   container: {
     position: 'absolute',
     top: spacing.xs,
+    bottom: BOTTOM_CONTROLS_HEIGHT,
     left: COLUMN_PADDING,
     right: COLUMN_PADDING,
     pointerEvents: 'box-none',
   },
+  spacer: { flexShrink: 1, pointerEvents: 'none' },
   bubble: {
     borderRadius: radius.card,
     backgroundColor: colors.primary,
