@@ -53,15 +53,17 @@ export function useBoardScrolling(
   useScrollToTop(tabTargetRef);
 
   const showFirstMatches = useEffectEvent(() => scrollListsToTop(false));
-  useEffect(() => showFirstMatches(), [filter]);
+  // Compared by value, because reloading the board creates an equal filter.
+  const filterKey = JSON.stringify(filter);
+  useEffect(() => showFirstMatches(), [filterKey]);
 
   return {
     pagePosition,
     pageIndex: isPaged ? pageIndex : 0,
     realignPage: () => {
       // The first column is at offset 0 at any width.
-      if (pageIndex > 0)
-        scrollRef.current?.scrollTo({ x: snapOffsets[pageIndex], animated: false });
+      if (pageIndex === 0) return;
+      scrollRef.current?.scrollTo({ x: snapOffsets[pageIndex], animated: false });
     },
     scrollHandler,
     showColumn: (columnIndex) => scheduleOnUI(scrollToColumn, viewport, columnIndex),
