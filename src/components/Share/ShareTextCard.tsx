@@ -48,6 +48,7 @@ export function ShareTextCard({
           scrollEnabled={false}
           submitBehavior="blurAndSubmit"
           enterKeyHint="done"
+          style={styles.title}
         />
         <FieldMessage
           error={errors.title}
@@ -85,6 +86,7 @@ export function ShareTextCard({
 }
 
 const useStyles = createStyleHook(({ colors, spacing }) => ({
-  card: { gap: spacing.sm, padding: 14 },
-  notes: { maxHeight: NOTES_MAX_HEIGHT, color: colors.textSecondary },
+  card: { gap: spacing.xs, padding: 14, paddingTop: spacing.xs },
+  title: { paddingTop: 10, paddingBottom: 10 },
+  notes: { maxHeight: NOTES_MAX_HEIGHT, marginBottom: spacing.xs, color: colors.textSecondary },
 }));
