@@ -4,6 +4,8 @@ const STYLES = `
   [style*='touch-action'] { touch-action: manipulation !important; }
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
   html, body { overscroll-behavior: none; }
+  [data-testid='board-scroll'] { scroll-snap-type: x mandatory; }
+  [data-testid='board-scroll'] > * > * { scroll-snap-align: center; }
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
 `;
@@ -57,7 +59,7 @@ export function emulateTouch(): void {
   document.addEventListener(
     'scroll',
     ({ target }) => {
-      if (!(target instanceof HTMLDivElement)) return;
+      if (!(target instanceof HTMLDivElement) || target.scrollTop === 0) return;
       // A ScrollView with `scrollEnabled={false}` also clips, and has `touch-action: none`.
       const { overflowY, touchAction } = getComputedStyle(target);
       if (overflowY === 'hidden' && touchAction !== 'none') target.scrollTop = 0;
