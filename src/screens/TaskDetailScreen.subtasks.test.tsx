@@ -69,8 +69,17 @@ describe('adding', () => {
     expect(screen.getByLabelText('Add subtask')).toHaveDisplayValue('Review');
   });
 
-  it('asks before leaving with text that is not added yet', async () => {
+  it('adds the typed text when the user leaves', async () => {
     await enterText('Add subtask', 'Review');
+
+    await pressButton('Back');
+
+    expect(getRouteName(app)).toBe('Board');
+    expect(await getStoredTitles()).toEqual(['Export', 'Chart', 'Write', 'Review']);
+  });
+
+  it('asks before leaving with text that is too long to add', async () => {
+    await enterText('Add subtask', 'x'.repeat(201));
 
     await pressButton('Back');
 
@@ -80,13 +89,25 @@ describe('adding', () => {
 });
 
 describe('renaming', () => {
-  it('stores the new title', async () => {
+  it('stores the new title in one commit', async () => {
     await pressButton('Rename Chart');
 
+    const { revision } = app.store.getState();
     await submitText('Subtask title', 'Chart churn', 'blur');
 
     expect(await getStoredTitles()).toEqual(['Export', 'Chart churn', 'Write']);
     expect(getTitleButton('Chart churn')).toBeOnTheScreen();
+    await app.waitForIdle();
+    expect(app.store.getState().revision).toBe(revision + 1);
+  });
+
+  it('stores the typed title when the user leaves', async () => {
+    await pressButton('Rename Chart');
+    await enterText('Subtask title', 'Chart churn');
+
+    await pressButton('Back');
+
+    expect(await getStoredTitles()).toEqual(['Export', 'Chart churn', 'Write']);
   });
 
   it('keeps the old title when the text is cleared', async () => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import { CheckboxMark, FieldMessage, Icon, TextInput, type TextInputProps } from '@/components/ui';
@@ -18,6 +18,13 @@ function findTitleError(text: string): string | undefined {
   return subtaskTitleSchema.safeParse(text).error?.issues[0]?.message;
 }
 
+/** When the user leaves the screen, submits valid `text` and asks before discarding invalid `text`. */
+function useSubmitOnLeave(text: string, submitText: () => Promise<void>): void {
+  const handleUnmount = useEffectEvent(submitText);
+  useEffect(() => () => void handleUnmount(), []);
+  useLeaveGuard(findTitleError(text) !== undefined, DISCARD_CHANGES_QUESTION);
+}
+
 interface NewSubtaskRowProps {
   onAdd: (title: string) => Promise<boolean>;
 }
@@ -29,13 +36,13 @@ export function NewSubtaskRow({ onAdd }: NewSubtaskRowProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const hasText = text.trim() !== '';
   const isIdle = !isFocused && !hasText;
-  useLeaveGuard(hasText, DISCARD_CHANGES_QUESTION);
 
   async function submitText(): Promise<void> {
     if (!hasText || findTitleError(text)) return;
     setText('');
     if (!(await onAdd(text))) setText((nextText) => `${text} ${nextText}`.trim());
   }
+  useSubmitOnLeave(text, submitText);
 
   return (
     <InputRow
@@ -70,12 +77,12 @@ interface RenameSubtaskRowProps {
 export function RenameSubtaskRow({ subtask, onRename, onClose }: RenameSubtaskRowProps): ReactNode {
   const [text, setText] = useState(subtask.title);
   const hasChanged = text.trim() !== '' && text.trim() !== subtask.title;
-  useLeaveGuard(hasChanged, DISCARD_CHANGES_QUESTION);
 
   async function submitText(): Promise<void> {
     if (findTitleError(text)) return;
     if (!hasChanged || (await onRename(text))) onClose();
   }
+  useSubmitOnLeave(text, submitText);
 
   return (
     <InputRow

@@ -112,4 +112,4 @@ export function TaskForm({
   );
 }
 
-const useStyles = createStyleHook(() => ({ notes: { minHeight: 96, maxHeight: 260 } }));
+const useStyles = createStyleHook(() => ({ notes: { minHeight: 96 } }));

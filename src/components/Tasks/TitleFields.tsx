@@ -98,5 +98,5 @@ const useStyles = createStyleHook(({ colors, radius, shadows, spacing }) => ({
   focused: { borderColor: colors.primary, boxShadow: shadows.focus },
   invalid: { borderColor: colors.danger },
   title: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
-  description: { minHeight: 48, maxHeight: 200, paddingTop: spacing.xs },
+  description: { minHeight: 48, paddingTop: spacing.xs },
 }));
