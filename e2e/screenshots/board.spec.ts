@@ -10,9 +10,6 @@ const DRAGGED_TITLE = 'Finish the statistics problem set';
 async function openBoard(app: AppDriver, page: Page, options: OpenOptions = {}) {
   await app.open({ board: 'sample', ...options });
   await expect(page.getByTestId('task-card').first()).toBeVisible();
-  await app.dev.evaluate((dev) =>
-    dev.store.dispatch({ type: 'settings/setSettings', payload: { hasSeenDragHint: true } }),
-  );
 }
 
 const LAYOUTS: Record<string, OpenOptions> = {
