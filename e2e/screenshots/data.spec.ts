@@ -86,7 +86,7 @@ test('import', async ({ app, page }) => {
 });
 
 test('import progress and a failed save', async ({ app, page }) => {
-  await app.open({ board: 'sample', size: 'small' });
+  await app.open({ size: 'small' });
   await openTab(page, 'Settings');
   await importText(
     page,

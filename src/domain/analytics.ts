@@ -11,17 +11,21 @@ const DAYS_PER_WEEK = 7;
 
 export type RangeDays = (typeof RANGE_OPTIONS)[number];
 
-/** Timestamps have the `Date.toISOString()` format, so string order is time order. */
-export interface Completion {
-  createdAt: string;
-  completedAt: string;
-  dueAt: string | null;
+/** Sums over the tasks that were completed in a range. */
+export interface CompletionTotals {
+  /** The sum of `completedAt - createdAt`. */
+  cycleTimeMs: number;
+  datedCount: number;
+  /** Those completed at or before their `dueAt`. */
+  onTimeCount: number;
 }
 
 export interface AnalyticsData {
-  /** Includes every completion since `getHistoryStart`. */
-  completions: Completion[];
-  taskCounts: { status: TaskStatus; priority: Priority; count: number }[];
+  /** Covers the last `getHistoryDays` days. */
+  completedAtValues: string[];
+  totals: CompletionTotals;
+  countsByStatus: ReadonlyMap<TaskStatus, number>;
+  openCountsByPriority: ReadonlyMap<Priority, number>;
   categories: Category[];
   /** The key null counts the tasks without a category. */
   countsByCategoryId: ReadonlyMap<string | null, number>;
@@ -41,6 +45,7 @@ export interface AnalyticsReport {
   completedCount: number;
   /** `completedCount` minus that of the `rangeDays` days before the range. */
   completedChange: number;
+  /** The mean time from creation to completion, to one decimal place. */
   cycleTimeDays: number | null;
   onTimePercent: number | null;
   /** Monday first. Each `date` is the latest day with that weekday. */
@@ -52,14 +57,14 @@ export interface AnalyticsReport {
   categoryCounts: { id: string | null; name: string; count: number }[];
 }
 
-/** Steps by calendar days, which last 23 to 25 hours around a DST transition. */
-function getDayStart(now: Date, dayOffset: number): Date {
+/** Returns the start of the local day `dayOffset` days from `now`. A day lasts 23 to 25 hours. */
+export function getDayStart(now: Date, dayOffset: number): Date {
   return startOfDay(addDays(startOfDay(now), dayOffset));
 }
 
-/** Returns the start of the earliest day that a report of any range reads. */
-export function getHistoryStart(now: Date): Date {
-  return getDayStart(now, 1 - 2 * MAX_RANGE_DAYS);
+/** Returns how many days a report reads: its `history`, and the range before `rangeDays`. */
+export function getHistoryDays(rangeDays: RangeDays): number {
+  return Math.max(MAX_RANGE_DAYS, 2 * rangeDays);
 }
 
 export function sumCounts(items: readonly { count: number }[]): number {
@@ -82,27 +87,6 @@ export function getCompletionTrend(
     const count = countsByDayStart.get(dayStart.getTime()) ?? 0;
     return { date: lightFormat(dayStart, 'yyyy-MM-dd'), count };
   });
-}
-
-/** Returns the mean of `completedAt - createdAt` in days, to one decimal place. */
-export function getCycleTimeDays(completions: readonly Completion[]): number | null {
-  if (completions.length === 0) return null;
-  // A clock that was set back can put `completedAt` before `createdAt`.
-  const totalMs = completions.reduce(
-    (sum, { createdAt, completedAt }) =>
-      sum + Math.max(0, Date.parse(completedAt) - Date.parse(createdAt)),
-    0,
-  );
-  return Math.round((10 * totalMs) / (completions.length * DAY_MS)) / 10;
-}
-
-/** Returns the share of the completions with a `dueAt` that met it. */
-export function getOnTimePercent(completions: readonly Completion[]): number | null {
-  const datedCount = completions.filter(({ dueAt }) => dueAt !== null).length;
-  const onTimeCount = completions.filter(
-    ({ completedAt, dueAt }) => dueAt !== null && completedAt <= dueAt,
-  ).length;
-  return datedCount === 0 ? null : Math.round((100 * onTimeCount) / datedCount);
 }
 
 function getWeekdayCounts(trend: readonly DayCount[]): DayCount[] {
@@ -129,33 +113,28 @@ export function buildAnalyticsReport(
   rangeDays: RangeDays,
   now: Date,
 ): AnalyticsReport {
-  const completedAtValues = data.completions.map(({ completedAt }) => completedAt);
-  const days = getCompletionTrend(completedAtValues, 2 * MAX_RANGE_DAYS, now);
+  const days = getCompletionTrend(data.completedAtValues, getHistoryDays(rangeDays), now);
   const trend = days.slice(-rangeDays);
-
-  const rangeStart = getDayStart(now, 1 - rangeDays).toISOString();
-  const rangeEnd = getDayStart(now, 1).toISOString();
-  const completions = data.completions.filter(
-    ({ completedAt }) => completedAt >= rangeStart && completedAt < rangeEnd,
-  );
-  const openTaskCounts = data.taskCounts.filter(({ status }) => status !== 'done');
+  const completedCount = sumCounts(trend);
+  const { cycleTimeMs, datedCount, onTimeCount } = data.totals;
 
   return {
     rangeDays,
     history: days.slice(-MAX_RANGE_DAYS),
     trend,
-    completedCount: completions.length,
-    completedChange: completions.length - sumCounts(days.slice(-2 * rangeDays, -rangeDays)),
-    cycleTimeDays: getCycleTimeDays(completions),
-    onTimePercent: getOnTimePercent(completions),
+    completedCount,
+    completedChange: completedCount - sumCounts(days.slice(-2 * rangeDays, -rangeDays)),
+    cycleTimeDays:
+      completedCount > 0 ? Math.round((10 * cycleTimeMs) / (completedCount * DAY_MS)) / 10 : null,
+    onTimePercent: datedCount > 0 ? Math.round((100 * onTimeCount) / datedCount) : null,
     weekdayCounts: getWeekdayCounts(trend),
     statusCounts: TASK_STATUSES.map((status) => ({
       status,
-      count: sumCounts(data.taskCounts.filter((row) => row.status === status)),
+      count: data.countsByStatus.get(status) ?? 0,
     })),
     priorityCounts: PRIORITIES.map((priority) => ({
       priority,
-      count: sumCounts(openTaskCounts.filter((row) => row.priority === priority)),
+      count: data.openCountsByPriority.get(priority) ?? 0,
     })),
     categoryCounts: getCategoryCounts(data),
   };

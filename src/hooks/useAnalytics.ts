@@ -1,12 +1,12 @@
 import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/native';
 import { startOfDay } from 'date-fns';
-import { type RefObject, useCallback, useMemo, useRef, useState } from 'react';
+import { type RefObject, useCallback, useRef, useState } from 'react';
 
 import { useNow } from '@/components/Clock/ClockContext';
 import type { ScreenScrollView } from '@/components/ui';
 import type { Session } from '@/db/database';
-import { findAnalyticsData } from '@/db/repositories/analytics';
-import { type AnalyticsReport, buildAnalyticsReport, type RangeDays } from '@/domain/analytics';
+import { findAnalyticsReport } from '@/db/repositories/analytics';
+import type { AnalyticsReport, RangeDays } from '@/domain/analytics';
 
 import { type QueryState, useDatabaseQuery } from './useDatabaseQuery';
 
@@ -18,7 +18,7 @@ interface AnalyticsModel {
   openBoard(): void;
 }
 
-/** Queries after each commit and at midnight, while the tab is visible. A range needs no query. */
+/** Queries after each commit and at midnight, while the tab is visible. */
 export function useAnalytics(): AnalyticsModel {
   const navigation = useNavigation();
   const [rangeDays, selectRange] = useState<RangeDays>(7);
@@ -27,20 +27,10 @@ export function useAnalytics(): AnalyticsModel {
 
   const todayMs = startOfDay(useNow()).getTime();
   const query = useCallback(
-    async (session: Session) => {
-      const today = new Date(todayMs);
-      return { today, ...(await findAnalyticsData(session, today)) };
-    },
-    [todayMs],
+    (session: Session) => findAnalyticsReport(session, rangeDays, new Date(todayMs)),
+    [rangeDays, todayMs],
   );
-  const state = useDatabaseQuery(query, useIsFocused());
-  const report = useMemo(
-    (): QueryState<AnalyticsReport> =>
-      state.status === 'ready'
-        ? { status: 'ready', data: buildAnalyticsReport(state.data, rangeDays, state.data.today) }
-        : state,
-    [state, rangeDays],
-  );
+  const report = useDatabaseQuery(query, useIsFocused());
 
   return {
     scrollRef,

@@ -29,7 +29,7 @@ const buildDoneTask = (daysAgo: number, fields = {}) =>
   buildTestTask({ status: 'done', completedAt: getTimestampInDays(-daysAgo), ...fields });
 const getTrendChart = () => screen.getByRole('adjustable', { name: /^Completed per day/ });
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T12:00'), advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T12:00') }));
 
 afterEach(() => {
   jest.useRealTimers();
@@ -92,7 +92,7 @@ it('stays current as tasks change', async () => {
 it('runs no query while its tab is hidden, and catches up on return', async () => {
   await openAnalytics([buildTestTask({ id: 'a' })]);
   await pressControl('tab', 'Settings');
-  const query = jest.spyOn(analyticsRepository, 'findAnalyticsData');
+  const query = jest.spyOn(analyticsRepository, 'findAnalyticsReport');
 
   await completeTask('a');
   expect(query).not.toHaveBeenCalled();
@@ -115,7 +115,7 @@ it('rolls over to the next day', async () => {
 });
 
 it('offers a retry when the query fails', async () => {
-  jest.spyOn(analyticsRepository, 'findAnalyticsData').mockRejectedValueOnce(new Error('I/O'));
+  jest.spyOn(analyticsRepository, 'findAnalyticsReport').mockRejectedValueOnce(new Error('I/O'));
   await openAnalytics([buildDoneTask(0)]);
 
   await pressControl('button', 'Try again');

@@ -1,15 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  Button,
-  PRIORITY_COLORS,
-  PRIORITY_LABELS,
-  STATUS_COLORS,
-  STATUS_LABELS,
-  StatusIcon,
-  Text,
-} from '@/components/ui';
+import { Button, PRIORITY_LABELS, STATUS_LABELS, StatusIcon, Text } from '@/components/ui';
 import { type AnalyticsReport, sumCounts } from '@/domain/analytics';
 import { formatCount } from '@/domain/text';
 import { createStyleHook } from '@/theme';
@@ -20,6 +12,17 @@ import { describeCounts } from './chartTexts';
 import { HorizontalBar } from './HorizontalBar';
 
 const COLLAPSED_CATEGORY_COUNT = 6;
+const PRIORITY_BAR_COLORS = {
+  high: 'dangerGraphic',
+  medium: 'warningGraphic',
+  low: 'accent',
+} as const;
+const STATUS_BAR_COLORS = {
+  todo: 'textSecondary',
+  in_progress: 'accent',
+  blocked: 'dangerGraphic',
+  done: 'successGraphic',
+} as const;
 
 interface ReportProps {
   report: AnalyticsReport;
@@ -48,7 +51,7 @@ function StatusCard({ report }: ReportProps): ReactNode {
     status,
     count,
     label: STATUS_LABELS[status],
-    color: STATUS_COLORS[status],
+    color: STATUS_BAR_COLORS[status],
   }));
 
   return (
@@ -78,7 +81,7 @@ function PriorityCard({ report }: ReportProps): ReactNode {
     key: priority,
     count,
     label: PRIORITY_LABELS[priority],
-    color: PRIORITY_COLORS[priority],
+    color: PRIORITY_BAR_COLORS[priority],
   }));
   return (
     <ChartCard title="Open by priority" detail={formatCount(sumCounts(rows), 'task')}>

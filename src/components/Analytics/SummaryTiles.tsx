@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Text } from '@/components/ui';
 import type { AnalyticsReport } from '@/domain/analytics';
 import { createStyleHook } from '@/theme';
 
+/** The window width in which the longest label fits a third of the row, at the default text size. */
+const MIN_EQUAL_TILES_WIDTH = 360;
 const ONE_DECIMAL = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
 
 export function SummaryTiles({ report }: { report: AnalyticsReport }): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualTiles = width >= MIN_EQUAL_TILES_WIDTH * fontScale;
   const { completedCount, cycleTimeDays, onTimePercent } = report;
   const tiles = [
     { label: 'Completed', value: completedCount.toLocaleString() },
@@ -23,7 +27,7 @@ export function SummaryTiles({ report }: { report: AnalyticsReport }): ReactNode
           key={label}
           accessible
           aria-label={`${label}: ${value ?? 'none had a due date'}`}
-          style={styles.tile}
+          style={[styles.tile, hasEqualTiles && styles.equalTile]}
         >
           <Text variant="title" color={value ? 'text' : 'textSecondary'}>
             {value ?? '–'}
@@ -39,5 +43,6 @@ export function SummaryTiles({ report }: { report: AnalyticsReport }): ReactNode
 
 const useStyles = createStyleHook(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '27%', gap: 0, padding: spacing.md },
+  tile: { flexGrow: 1, gap: 0, padding: spacing.md },
+  equalTile: { flexBasis: 0 },
 }));
