@@ -29,7 +29,10 @@ const buildDoneTask = (daysAgo: number, fields = {}) =>
   buildTestTask({ status: 'done', completedAt: getTimestampInDays(-daysAgo), ...fields });
 const getTrendChart = () => screen.getByRole('adjustable', { name: /^Completed per day/ });
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T12:00') }));
+// The database queue runs on microtasks.
+beforeEach(() =>
+  jest.useFakeTimers({ now: new Date('2027-01-11T12:00'), doNotFake: ['queueMicrotask'] }),
+);
 
 afterEach(() => {
   jest.useRealTimers();
