@@ -130,8 +130,12 @@ test('a long press released in place opens the menu and not Task Detail', async 
   expect(await app.dev.evaluate((dev) => dev.navigation.getCurrentRoute()?.name)).toBe('Board');
 });
 
-test('a tap opens Task Detail', async ({ app, page }) => {
+test('a tap opens Task Detail, also while the drag hint shows', async ({ app, page }) => {
   await app.open({ board: createCards(1) });
+  await app.dev.evaluate((dev) =>
+    dev.store.dispatch({ type: 'settings/setSettings', payload: { hasSeenDragHint: false } }),
+  );
+  await expect(page.getByRole('button', { name: 'Got it' })).toBeVisible();
 
   await getCard(page, 'todo', 'Card 1').tap();
 

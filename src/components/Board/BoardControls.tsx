@@ -22,7 +22,7 @@ export function BoardControls({
   const styles = useStyles();
   const opacityStyle = useAnimatedStyle(() => ({ opacity: withTiming(isHidden ? 0 : 1, FADE) }));
   return (
-    <Animated.View style={[styles.row, opacityStyle]}>
+    <Animated.View pointerEvents="box-none" style={[styles.row, opacityStyle]}>
       {children}
       <IconButton
         icon="add"
@@ -46,7 +46,6 @@ const useStyles = createStyleHook(({ shadows, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.md,
-    pointerEvents: 'box-none',
   },
   addButton: { boxShadow: shadows.glow },
 }));

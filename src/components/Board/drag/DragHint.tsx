@@ -26,9 +26,9 @@ export function DragHint({ viewport: { rows, scrollY }, onDismiss }: DragHintPro
   }));
 
   return (
-    <View style={styles.container}>
+    <View pointerEvents="box-none" style={styles.container}>
       <Animated.View style={[styles.spacer, spacerStyle]} />
-      <Animated.View entering={fadeIn} style={styles.bubble}>
+      <Animated.View entering={fadeIn} pointerEvents="box-none" style={styles.bubble}>
         <View style={styles.arrow} />
         <View style={styles.message}>
           <Icon name="hand-left-outline" color="onPrimary" />
@@ -53,14 +53,12 @@ const useStyles = createStyleHook(({ colors, radius, shadows, sizes, spacing }) 
     bottom: BOTTOM_CONTROLS_HEIGHT,
     left: COLUMN_PADDING,
     right: COLUMN_PADDING,
-    pointerEvents: 'box-none',
   },
   spacer: { flexShrink: 1, pointerEvents: 'none' },
   bubble: {
     borderRadius: radius.card,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
-    pointerEvents: 'box-none',
   },
   arrow: {
     position: 'absolute',
