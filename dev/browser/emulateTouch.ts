@@ -8,6 +8,10 @@ const STYLES = `
   [data-testid='board-scroll'] > * > * { scroll-snap-align: center; }
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
+
+  /* A covered screen keeps its layout on a phone. Without one, a list would mount every row. */
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; }
+  [aria-hidden='true'][style*='display: none'] * { visibility: hidden !important; }
 `;
 
 /** Whether `element` or an ancestor would scroll for a finger that moves by `deltaX`, `deltaY`. */

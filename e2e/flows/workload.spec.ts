@@ -14,7 +14,7 @@ test('analyzes the workload from the tab and applies the moves', async ({ app, p
 
   await page.getByRole('button', { name: /^Move \d due date/ }).tap();
   const toast = page.getByText(/^Moved \d due date/);
-  const moveCount = Number((await toast.innerText()).match(/\d/)[0]);
+  const moveCount = Number((await toast.textContent()).match(/\d/)[0]);
 
   await app.restart();
   const dueAts = await getDueAts();
