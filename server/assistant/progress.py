@@ -34,18 +34,23 @@ class ProgressReporter:
         self._request_id = request_id
         self._stage: Stage | None = None
         self._task_count = 0
+        self._counted_length = 0
 
     async def report_stage(self, stage: Stage) -> None:
         await self._publish(stage, self._task_count)
 
     async def report_content(self, content: str) -> None:
         """Report the number of tasks in content, the JSON that the model has written so far."""
-        await self._publish(Stage.WRITING, content.count(_TASK_MARKER))
+        new_task_count = content.count(_TASK_MARKER, self._counted_length)
+        if new_task_count:
+            self._counted_length = content.rindex(_TASK_MARKER) + len(_TASK_MARKER)
+        if new_task_count or self._stage != Stage.WRITING:
+            await self._publish(Stage.WRITING, self._task_count + new_task_count)
 
     async def _publish(self, stage: Stage, task_count: int) -> None:
-        if self._request_id is None or (stage, task_count) == (self._stage, self._task_count):
-            return
         self._stage, self._task_count = stage, task_count
+        if self._request_id is None:
+            return
         event = {"requestId": str(self._request_id), "stage": stage.value, "taskCount": task_count}
         try:
             async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):

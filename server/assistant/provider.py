@@ -1,36 +1,43 @@
 """The client for the OpenAI-compatible provider."""
 
 import asyncio
+import contextvars
 import json
 import logging
-import ssl
 from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from functools import cache
 from typing import TypeVar
 
+import aiohttp
 import httpx2
 import openai
 import pydantic
 from django.conf import settings
-from openai.types.chat import ChatCompletionChunk
 from openai.types.shared_params import ResponseFormatJSONSchema
 
 from assistant.audio import Recording
 from assistant.errors import (
     InvalidModelOutputError,
-    ModelRefusedError,
     ProviderTimeoutError,
     ProviderUnavailableError,
 )
 from assistant.model_output import ModelOutput, build_json_schema
 from assistant.progress import ProgressReporter, Stage
+from assistant.provider_responses import Transcription, read_content
 
 logger = logging.getLogger(__name__)
 
 MAX_COMPLETION_TOKEN_COUNT = 8_000
+# Idle connections expire before the 5 s after which many servers close them.
+CONNECTION_LIMITS = httpx2.Limits(max_connections=1_000, keepalive_expiry=4)
 
 OutputT = TypeVar("OutputT", bound=ModelOutput)
+
+# The event loop references a task only weakly, so each client is stored with its cleanup task.
+_clients_by_loop: dict[
+    asyncio.AbstractEventLoop, tuple[openai.AsyncOpenAI, asyncio.Task[None]]
+] = {}
 
 
 class Provider:
@@ -50,7 +57,7 @@ class Provider:
         response_format = _get_response_format(output_type)
         # Some providers enforce the schema without showing it to the model.
         schema_text = json.dumps(response_format["json_schema"]["schema"])
-        stream = await self._client.chat.completions.create(
+        async with self._client.chat.completions.with_streaming_response.create(
             model=settings.AI_CHAT_MODEL,
             messages=[
                 {"role": "system", "content": f"{instructions}\n\nJSON schema: {schema_text}"},
@@ -60,9 +67,8 @@ class Provider:
             max_completion_tokens=MAX_COMPLETION_TOKEN_COUNT,
             store=False,
             stream=True,
-        )
-        async with stream:
-            content = await _read_content(stream, progress)
+        ) as response:
+            content = await read_content(response.http_response, progress)
 
         await progress.report_stage(Stage.CHECKING)
         try:
@@ -72,16 +78,15 @@ class Provider:
             raise InvalidModelOutputError from None
 
     async def transcribe_recording(self, recording: Recording) -> str:
-        transcription = await self._client.audio.transcriptions.create(
+        response = await self._client.audio.transcriptions.with_raw_response.create(
             model=settings.AI_TRANSCRIPTION_MODEL,
             file=(recording.filename, recording.content, recording.content_type),
             response_format="json",
         )
-        # The SDK does not validate responses.
-        text = getattr(transcription, "text", None)
-        if not isinstance(text, str):
-            raise InvalidModelOutputError("The transcription has no text.")
-        return text.strip()
+        try:
+            return Transcription.model_validate_json(response.content).text.strip()
+        except pydantic.ValidationError:
+            raise InvalidModelOutputError("The transcription has no text.") from None
 
 
 @asynccontextmanager
@@ -91,12 +96,17 @@ async def open_provider() -> AsyncIterator[Provider]:
     Provider errors can quote the prompt, so only their class and status code are logged.
     """
     try:
-        async with _create_client() as client, asyncio.timeout(settings.AI_TIMEOUT_SECONDS):
-            yield Provider(client)
-    except (TimeoutError, openai.APITimeoutError):
+        async with asyncio.timeout(settings.AI_TIMEOUT_SECONDS):
+            yield Provider(_get_client())
+    except TimeoutError:
         logger.warning("provider_timeout")
         raise ProviderTimeoutError from None
-    except (openai.APIError, json.JSONDecodeError) as error:
+    except (
+        openai.APIError,
+        httpx2.HTTPError,
+        aiohttp.ClientError,
+        pydantic.ValidationError,
+    ) as error:
         status_code = error.status_code if isinstance(error, openai.APIStatusError) else None
         fields = {"type": type(error).__name__, "status": status_code}
         logger.error("provider_unavailable", extra={"fields": fields})
@@ -109,33 +119,32 @@ def preload_provider_client() -> None:
     _ = client.chat.completions, client.audio.transcriptions
 
 
+def _get_client() -> openai.AsyncOpenAI:
+    """Return the client whose connections all requests on the running event loop share."""
+    loop = asyncio.get_running_loop()
+    if loop not in _clients_by_loop:
+        client = _create_client()
+        # An empty context, so that the task does not retain the current request.
+        task = loop.create_task(_close_at_shutdown(client), context=contextvars.Context())
+        task.add_done_callback(lambda _: _clients_by_loop.pop(loop))
+        _clients_by_loop[loop] = client, task
+    return _clients_by_loop[loop][0]
+
+
+async def _close_at_shutdown(client: openai.AsyncOpenAI) -> None:
+    """Close client when asyncio.run cancels this task."""
+    async with client:
+        await asyncio.Future()
+
+
 def _create_client() -> openai.AsyncOpenAI:
-    # An async client is bound to one event loop, so only the costly TLS context is shared.
     return openai.AsyncOpenAI(
         base_url=settings.AI_BASE_URL,
         api_key=settings.AI_API_KEY,
         max_retries=0,
-        http_client=openai.DefaultAsyncHttpxClient(verify=_get_tls_context()),
+        # aiohttp parses a token stream in half the CPU time of the default transport.
+        http_client=openai.DefaultAioHttpClient(limits=CONNECTION_LIMITS),
     )
-
-
-async def _read_content(
-    stream: AsyncIterator[ChatCompletionChunk], progress: ProgressReporter
-) -> str:
-    content = ""
-    async for chunk in stream:
-        for choice in chunk.choices or []:
-            if choice.finish_reason == "content_filter" or (choice.delta and choice.delta.refusal):
-                raise ModelRefusedError
-            if choice.finish_reason == "length":
-                raise InvalidModelOutputError("The output was truncated at the token limit.")
-            if choice.delta and choice.delta.content:
-                content += choice.delta.content
-                await progress.report_content(content)
-            if choice.finish_reason:
-                return content
-    logger.error("provider_stream_incomplete")
-    raise ProviderUnavailableError
 
 
 @cache
@@ -145,8 +154,3 @@ def _get_response_format(output_type: type[ModelOutput]) -> ResponseFormatJSONSc
         "type": "json_schema",
         "json_schema": {"name": output_type.__name__, "schema": schema, "strict": True},
     }
-
-
-@cache
-def _get_tls_context() -> ssl.SSLContext:
-    return httpx2.create_ssl_context()

@@ -1,24 +1,14 @@
 """The assistant's operations. None of them uses the database or stores its input."""
 
-import asyncio
 from collections.abc import Mapping, Sequence
 
 from assistant import prompts
-from assistant.model_output import (
-    AnalysisOutput,
-    CreateOutput,
-    PlanOutput,
-)
+from assistant.model_output import AnalysisOutput, CreateOutput, PlanOutput
 from assistant.narrative import build_report, describe_facts
 from assistant.progress import ProgressReporter
 from assistant.proposals import build_plan, build_task_list
 from assistant.provider import OutputT, open_provider
-from assistant.types import (
-    Mode,
-    Proposal,
-    UserClock,
-    WorkloadReport,
-)
+from assistant.types import Mode, Proposal, UserClock, WorkloadReport
 from workload.analysis import analyze_workload
 from workload.tasks import OpenTask
 
@@ -55,9 +45,7 @@ async def propose_plan(*, prompt: str, clock: UserClock, progress: ProgressRepor
 async def create_report(
     *, question: str, open_tasks: Sequence[OpenTask], clock: UserClock, progress: ProgressReporter
 ) -> WorkloadReport:
-    analysis = await asyncio.to_thread(
-        analyze_workload, open_tasks, now=clock.now, time_zone=clock.time_zone
-    )
+    analysis = analyze_workload(open_tasks, now=clock.now, time_zone=clock.time_zone)
     user_input = {
         "today": prompts.describe_date(clock.today),
         "facts": describe_facts(analysis),

@@ -13,7 +13,7 @@ from billing.serializers import (
 )
 from billing.stores.google import authenticate_push_request
 from core.rate_limits import enforce_address_rate_limit, enforce_rate_limit
-from core.serializers import ERROR_RESPONSES, validate_body
+from core.serializers import ERROR_RESPONSES, serialize_response, validate_body
 from core.views import PublicView
 from identity.services import get_install_pk
 
@@ -30,7 +30,7 @@ class EntitlementVerificationView(APIView):
         enforce_rate_limit(scope="receipt_verification", key=str(install_pk))
         body = validate_body(ReceiptSerializer, request)
         summary = verify_entitlement(install_pk=install_pk, **body)
-        return Response(EntitlementSerializer(summary).data)
+        return serialize_response(EntitlementSerializer, summary)
 
 
 class AppleNotificationView(PublicView):

@@ -11,6 +11,7 @@ from kombu.exceptions import OperationalError as BrokerError
 from limits.errors import StorageError as RateLimitStorageError
 from rest_framework import exceptions
 from rest_framework.response import Response
+from rest_framework.settings import api_settings
 
 from core.errors import ApiError, ErrorCode
 
@@ -86,4 +87,5 @@ def _flatten_errors(detail: object, path: tuple[str, ...] = ()) -> Iterator[tupl
     elif detail:
         messages = detail if isinstance(detail, list) else [detail]
         # A message can quote the input, including lone surrogates that UTF-8 cannot encode.
-        yield ".".join(path), [str(text).encode(errors="replace").decode() for text in messages]
+        texts = [str(text).encode(errors="replace").decode() for text in messages]
+        yield ".".join(path) or api_settings.NON_FIELD_ERRORS_KEY, texts

@@ -1,9 +1,13 @@
-from typing import Any
+from functools import cache
+from typing import Any, TypeVar
 
 from rest_framework import serializers
 from rest_framework.request import Request
+from rest_framework.response import Response
 
 from core.errors import ErrorCode
+
+Instance = TypeVar("Instance")
 
 
 class ErrorDetailSerializer(serializers.Serializer[Any]):
@@ -31,6 +35,18 @@ def validate_body(
     serializer_class: type[serializers.Serializer[Any]], request: Request
 ) -> dict[str, Any]:
     """Return the request's validated data, or raise ValidationError."""
-    serializer = serializer_class(data=request.data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(_get_serializer(serializer_class).run_validation(request.data))
+
+
+def serialize_response(
+    serializer_class: type[serializers.Serializer[Instance]], instance: Instance
+) -> Response:
+    return Response(_get_serializer(serializer_class).to_representation(instance))
+
+
+@cache
+def _get_serializer(
+    serializer_class: type[serializers.Serializer[Any]],
+) -> serializers.Serializer[Any]:
+    """Return a shared instance that holds no request's data. Each new one copies all its fields."""
+    return serializer_class()

@@ -3,7 +3,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from core.rate_limits import enforce_address_rate_limit
-from core.serializers import ERROR_RESPONSES, validate_body
+from core.serializers import ERROR_RESPONSES, serialize_response, validate_body
 from core.views import PublicView
 from identity.serializers import RegistrationSerializer, TokenPairSerializer, TokenRefreshSerializer
 from identity.services import refresh_tokens, register_install
@@ -19,7 +19,7 @@ class RegistrationView(PublicView):
         """Exchange an install id for tokens. Repeating the call identifies the same install."""
         enforce_address_rate_limit(scope="registration", request=request)
         tokens = register_install(**validate_body(RegistrationSerializer, request))
-        return Response(TokenPairSerializer(tokens).data)
+        return serialize_response(TokenPairSerializer, tokens)
 
 
 class TokenRefreshView(PublicView):
@@ -32,4 +32,4 @@ class TokenRefreshView(PublicView):
         """Exchange a refresh token for new tokens."""
         enforce_address_rate_limit(scope="token_refresh", request=request)
         tokens = refresh_tokens(**validate_body(TokenRefreshSerializer, request))
-        return Response(TokenPairSerializer(tokens).data)
+        return serialize_response(TokenPairSerializer, tokens)

@@ -1,8 +1,8 @@
 """The ranked "Do next" list."""
 
+import math
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
 from enum import StrEnum
 from functools import lru_cache
 
@@ -63,9 +63,10 @@ def rank_tasks(board: Board, days: Sequence[Day]) -> list[Recommendation]:
     """Return the most urgent tasks first. A blocked task only ever gets Action.UNBLOCK."""
     busiest_offset = find_busiest_overloaded_offset(days)
 
-    def get_sort_key(task: BoardTask) -> tuple[int, bool, datetime | None]:
-        due_at = task.deadline.local_due_at if task.deadline else None
-        return -_compute_urgency(task, busiest_offset), due_at is None, due_at
+    def get_sort_key(task: BoardTask) -> tuple[int, float]:
+        # Local datetimes compare by wall clock, which is wrong in a repeated DST hour.
+        due_timestamp = task.deadline.local_due_at.timestamp() if task.deadline else math.inf
+        return -_compute_urgency(task, busiest_offset), due_timestamp
 
     recommendations: list[Recommendation] = []
     unblock_count = 0

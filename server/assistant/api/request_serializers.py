@@ -17,8 +17,9 @@ class ClockSerializer(serializers.Serializer[Any]):
     tz = TimeZoneField(help_text="The device's IANA time zone.")
     now = InstantField(help_text="The device's current time, with a UTC offset.")
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if self.initial_data.keys() - self.fields.keys():
+    def to_internal_value(self, data: Any) -> dict[str, Any]:
+        attrs = super().to_internal_value(data)
+        if data.keys() - self.fields.keys():
             raise serializers.ValidationError(f"The only fields are {', '.join(self.fields)}.")
         clock = UserClock(now=attrs.pop("now"), time_zone=attrs.pop("tz"))
         return {**attrs, "clock": clock}
@@ -47,7 +48,7 @@ class AssistantRunSerializer(ClockSerializer):
             raise serializers.ValidationError({"openTasks": "Only allowed in analyze mode."})
         if not is_analysis and not attrs["prompt"]:
             raise serializers.ValidationError({"prompt": "May only be blank in analyze mode."})
-        return super().validate(attrs)
+        return attrs
 
 
 class VoiceRecordingSerializer(ClockSerializer):

@@ -19,7 +19,7 @@ from assistant.services import run_assistant
 from assistant.types import Mode, WorkloadReport
 from assistant.voice import answer_recording
 from billing.ai_access import authorize_ai_request, refund_ai_request
-from core.serializers import ERROR_RESPONSES, validate_body
+from core.serializers import ERROR_RESPONSES, serialize_response, validate_body
 from identity.services import get_install_pk
 
 REQUEST_ID_HEADER = "X-Request-Id"
@@ -54,8 +54,8 @@ class RunView(APIView):
         with _charge_quota(request):
             result = async_to_sync(run_assistant)(**arguments, progress=progress)
         if isinstance(result, WorkloadReport):
-            return Response(WorkloadReportSerializer(result).data)
-        return Response(TaskProposalSerializer(result).data)
+            return serialize_response(WorkloadReportSerializer, result)
+        return serialize_response(TaskProposalSerializer, result)
 
 
 class VoiceView(APIView):
@@ -73,7 +73,7 @@ class VoiceView(APIView):
         progress = _create_progress_reporter(request)
         with _charge_quota(request):
             result = async_to_sync(answer_recording)(**arguments, progress=progress)
-        return Response(VoiceResultSerializer(result).data)
+        return serialize_response(VoiceResultSerializer, result)
 
 
 def _create_progress_reporter(request: Request) -> ProgressReporter:

@@ -14,11 +14,14 @@ class Command(BaseCommand):
     help = "Score AI_CHAT_MODEL on the labelled prompts, with one provider request per prompt."
 
     def handle(self, *args: Any, **options: Any) -> None:
+        asyncio.run(self._score_cases())
+
+    async def _score_cases(self) -> None:
         outcomes_by_mode: dict[str, list[bool]] = {}
         durations: list[float] = []
         for case in load_cases():
             started_at = time.perf_counter()
-            failures = asyncio.run(score_case(case))
+            failures = await score_case(case)
             durations.append(time.perf_counter() - started_at)
             outcomes_by_mode.setdefault(case.mode, []).append(not failures)
             self.stdout.write(f"{'FAIL' if failures else 'pass'}  {case.mode}: {case.name}")
