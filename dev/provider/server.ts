@@ -24,6 +24,9 @@ export interface ProviderOptions {
 export const FALLBACK_TRANSCRIPT =
   'Remind me to pick up the prescription tomorrow at noon, and pay the rent on Friday.';
 
+/** A model streams about four characters per chunk. */
+const TOKEN_PATTERN = /.{1,4}/gsu;
+
 /** The answer to a user message, by the name of the requested JSON schema. */
 const ANSWERS = {
   CreateOutput: (input: unknown) => answerCreate(requestInputSchema.parse(input)),
@@ -42,11 +45,18 @@ const chatRequestSchema = z.object({
 });
 
 export function createProviderServer(options: ProviderOptions): Server {
-  return createServer((request, response) => {
-    routeRequest(request, response, options).catch((error: unknown) => {
+  /** The total time spent on requests, which the benchmark subtracts from the server's. */
+  const statistics = { processingMs: 0 };
+  return createServer(async (request, response) => {
+    if (request.url === '/statistics') return sendJson(response, 200, statistics);
+    const startedAt = performance.now();
+    try {
+      await routeRequest(request, response, options);
+    } catch (error) {
       const message = error instanceof Error ? error.message : String(error);
       sendJson(response, 400, { error: { type: 'invalid_request_error', message } });
-    });
+    }
+    statistics.processingMs += performance.now() - startedAt;
   });
 }
 
@@ -75,6 +85,7 @@ async function streamCompletion(
   const { model, messages, response_format } = chatRequestSchema.parse(await json(request));
   const schemaName = response_format.json_schema.name;
   const content = JSON.stringify(ANSWERS[schemaName](JSON.parse(messages[1].content)));
+  const taskDelayMs = schemaName === 'PlanOutput' ? options.planTaskDelayMs : 0;
 
   const writeChunk = (delta: object, finishReason: 'stop' | null): void => {
     const choices = [{ index: 0, delta, finish_reason: finishReason }];
@@ -82,11 +93,11 @@ async function streamCompletion(
     response.write(`data: ${JSON.stringify(chunk)}\n\n`);
   };
 
-  await sleep(options.responseDelayMs);
+  if (options.responseDelayMs > 0) await sleep(options.responseDelayMs);
   response.writeHead(200, { 'Content-Type': 'text/event-stream' });
   for (const part of content.split(/(?=\{"title":)/)) {
-    if (schemaName === 'PlanOutput') await sleep(options.planTaskDelayMs);
-    writeChunk({ content: part }, null);
+    if (taskDelayMs > 0) await sleep(taskDelayMs);
+    for (const [token] of part.matchAll(TOKEN_PATTERN)) writeChunk({ content: token }, null);
   }
   writeChunk({}, 'stop');
   response.end('data: [DONE]\n\n');

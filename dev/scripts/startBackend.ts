@@ -1,5 +1,4 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { findFreePort, startProcess, stopProcess, waitUntilHealthy } from './childProcesses';
@@ -7,6 +6,7 @@ import { PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
 
 const DEFAULT_DATABASE_URL = 'postgres:///lanewise_dev';
 const DEV_SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/server');
+const INSTALL_INSTRUCTION = 'With no virtual environment active, run: poetry -C server install';
 
 export interface BackendOptions {
   serverPort: number;
@@ -15,6 +15,8 @@ export interface BackendOptions {
   databaseName?: string;
   /** The server's bind address. */
   host?: string;
+  /** The Python module whose `application` is served. */
+  asgiModule?: string;
   /** Additional variables for the server and the stand-in provider. */
   environment?: Record<string, string>;
 }
@@ -31,6 +33,7 @@ export async function startBackend({
   providerPort,
   databaseName,
   host = '127.0.0.1',
+  asgiModule = 'config.asgi',
   environment,
 }: BackendOptions): Promise<Backend> {
   const databaseUrl = getDatabaseUrl(databaseName);
@@ -53,7 +56,7 @@ export async function startBackend({
   });
   const server = startProcess(
     PYTHON_PATH,
-    ['-m', 'uvicorn', 'config.asgi:application', `--host=${host}`, `--port=${serverPort}`],
+    ['-m', 'uvicorn', `${asgiModule}:application`, `--host=${host}`, `--port=${serverPort}`],
     { cwd: SERVER_DIRECTORY, env, stdio: ['ignore', 'inherit', 'inherit'] },
   );
   const stop = async (): Promise<void> => {
@@ -63,7 +66,10 @@ export async function startBackend({
   try {
     await Promise.all([
       waitUntilHealthy(provider, `http://127.0.0.1:${providerPort}/health`),
-      waitUntilHealthy(server, `http://127.0.0.1:${serverPort}/health`),
+      waitUntilHealthy(server, `http://127.0.0.1:${serverPort}/health`).catch((cause: unknown) => {
+        const message = `Its log is above. It may name a missing Python package. ${INSTALL_INSTRUCTION}`;
+        throw new Error(message, { cause });
+      }),
     ]);
   } catch (error) {
     await stop();
@@ -74,7 +80,13 @@ export async function startBackend({
 }
 
 function getDatabaseUrl(databaseName: string | undefined): string {
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  const address = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  if (!URL.canParse(address)) {
+    throw new Error(
+      'DATABASE_URL must be postgres://ROLE:PASSWORD@HOST:PORT/NAME, with PASSWORD percent-encoded.',
+    );
+  }
+  const url = new URL(address);
   if (databaseName !== undefined) {
     url.pathname = `/${databaseName}`;
   }
@@ -83,11 +95,9 @@ function getDatabaseUrl(databaseName: string | undefined): string {
 
 function prepareDatabase(env: NodeJS.ProcessEnv): void {
   const scriptPath = path.join(DEV_SERVER_DIRECTORY, 'prepare_database.py');
-  const result = existsSync(PYTHON_PATH)
-    ? spawnSync(PYTHON_PATH, [scriptPath], { env, encoding: 'utf8' })
-    : null;
-  if (result === null || result.stderr.includes('ModuleNotFoundError')) {
-    throw new Error("The server's Python packages are missing. Run: poetry -C server install");
+  const result = spawnSync(PYTHON_PATH, [scriptPath], { env, encoding: 'utf8' });
+  if (result.error || result.stderr.includes('ModuleNotFoundError')) {
+    throw new Error(`Its Python packages are missing from server/.venv. ${INSTALL_INSTRUCTION}`);
   }
   if (result.status !== 0) {
     throw new Error(result.stderr.trim());

@@ -3,7 +3,7 @@
 import os
 from pathlib import Path
 
-DATA_DIRECTORY = Path(__file__).resolve().parents[1] / ".data"
+DATA_DIRECTORY = os.environ.get("DEV_DATA_DIRECTORY", Path(__file__).resolve().parents[1] / ".data")
 STAND_IN_PROVIDER_PORT = os.environ.get("STAND_IN_PROVIDER_PORT", "8001")
 
 ENVIRONMENT_DEFAULTS = {

@@ -4,9 +4,17 @@ import sys
 
 import django
 import psycopg
+from django.core.exceptions import ImproperlyConfigured
 from django.core.management import call_command
-from django.db import connection
+from django.db import DatabaseError, connection
 from psycopg import sql
+
+SETUP_INSTRUCTIONS = """\
+- If PostgreSQL is not running, start it.
+- If it has no role for your user, create one that may create databases:
+    sudo -u postgres createuser --createdb "$USER"
+- If it needs a password or runs in a container, name a role that may create databases:
+    DATABASE_URL=postgres://ROLE:PASSWORD@localhost:5432/lanewise_dev npm run dev"""
 
 
 def create_missing_database() -> None:
@@ -21,6 +29,6 @@ if __name__ == "__main__":
     django.setup()
     try:
         create_missing_database()
-    except psycopg.Error as error:
-        sys.exit(f"PostgreSQL is unavailable. Start it, or set DATABASE_URL.\n{error}")
-    call_command("migrate", verbosity=0)
+        call_command("migrate", verbosity=0)
+    except (psycopg.Error, DatabaseError, ImproperlyConfigured) as error:
+        sys.exit(f"The PostgreSQL database is unavailable: {error}\n\n{SETUP_INSTRUCTIONS}\n")
