@@ -56,6 +56,17 @@ describe('dates', () => {
     ['Turn the heating on tomorrow', 'Turn the heating on', '2027-01-14T17:00'],
     ['Pay tomorrow 20 euros', 'Pay 20 euros', '2027-01-14T17:00'],
     ['5pm get milk', 'get milk', '2027-01-13T17:00'],
+    ['Pay rent on the 15th', 'Pay rent', '2027-01-15T17:00'],
+    ['Rent due the 1st', 'Rent', '2027-02-01T17:00'],
+    ['Submit by the 31st at 9am', 'Submit', '2027-01-31T09:00'],
+    ['Dinner fri the 22nd 7pm', 'Dinner', '2027-01-22T19:00'],
+    ['Report end of week', 'Report', '2027-01-15T17:00'],
+    ['Report by the end of the week', 'Report', '2027-01-15T17:00'],
+    ['Send the invoice by EOD', 'Send the invoice', '2027-01-13T17:00'],
+    ['Friday call the bank', 'call the bank', '2027-01-15T17:00'],
+    ['Mon buy stamps', 'buy stamps', '2027-01-18T17:00'],
+    ['Dentist 15 jan 10.30am', 'Dentist', '2027-01-15T10:30'],
+    ['Dinner fri @ 7', 'Dinner', '2027-01-15T19:00'],
   ])('reads %j', (text, title, localTime) => {
     expect(parseQuickAdd(text, NOW)).toMatchObject({ title, dueAt: toInstant(localTime) });
   });
@@ -63,6 +74,11 @@ describe('dates', () => {
   it('is due at the end of today once 17:00 has passed', () => {
     const evening = new Date('2027-01-13T18:00');
     expect(parseQuickAdd('Call Sam today', evening).dueAt).toBe(toInstant('2027-01-13T23:59'));
+  });
+
+  it('skips a month that lacks the day', () => {
+    const february = new Date('2027-02-01T09:00');
+    expect(parseQuickAdd('Pay on the 31st', february).dueAt).toBe(toInstant('2027-03-31T17:00'));
   });
 
   it('converts a time in a named zone', () => {
@@ -90,6 +106,14 @@ it.each([
   'Send Jan 2 invoices',
   'March 5 miles',
   'Morning run',
+  'Meet on the 3rd floor',
+  'Check alarms on the 2nd and 3rd floors',
+  'Watch Friday the 13th',
+  'End of week review',
+  'EOD report template',
+  'Friday call notes',
+  'Sunday book club',
+  'Buy cake for Saturday party',
   'Sunday school prep',
   'Learn Rust in 30 days book',
   '30 min workout',

@@ -1,9 +1,10 @@
-import { casual, GB, type ParsedResult } from 'chrono-node/en';
+import { casual, type Chrono, GB, type ParsedResult } from 'chrono-node/en';
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { getDefaultDueTime } from './dueDate';
+import { CUSTOM_DATE_PARSERS } from './quickAddParsers';
 import { hasDate, hasTime, isRelative, locateDuePhrase, maskNonDates } from './quickAddPhrases';
 import { maskRanges, type TextRange } from './textRanges';
 
@@ -34,12 +35,18 @@ function getSampleDate(locale: string): string {
   return sampleDate;
 }
 
+function createParser(isDayFirst: boolean): Chrono {
+  const parser = (isDayFirst ? GB : casual).clone();
+  parser.parsers.unshift(...CUSTOM_DATE_PARSERS);
+  return parser;
+}
+
 /**
  * Parses relative to the start of today. With `now` as the reference, chrono would move today's
  * own weekday or date a week or a year ahead once its implied time, noon, has passed.
  */
 function parseDates(text: string, now: Date, isDayFirst: boolean): ParsedResult[] {
-  const results = (isDayFirst ? GB : casual).parse(text, startOfDay(now), { forwardDate: true });
+  const results = createParser(isDayFirst).parse(text, startOfDay(now), { forwardDate: true });
   // chrono reads the last word of "5pm get milk" as a time zone; only capitals count as one here.
   const falseZones = results.flatMap((result) => {
     const zone = /[a-z]+\)?$/i.exec(result.text)?.[0] ?? '';

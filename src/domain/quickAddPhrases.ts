@@ -3,7 +3,7 @@ import type { ParsedResult } from 'chrono-node/en';
 
 import { MASK_CHARACTER, type TextRange } from './textRanges';
 
-const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?';
+export const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?';
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
 
 const NUMERIC_DATE_PATTERN =
@@ -30,10 +30,12 @@ const CUE_INSIDE_PATTERN = /^(?:on|at|this|next)\b/i;
 /** Words after which a date describes something, as in "the Friday report". */
 const MODIFIER_BEFORE_PATTERN =
   /\b(?:the|my|our|your|of|to|about|from|since|every|each|last|black|cyber|good|palm)\s+$/i;
-const PHRASE_END_PATTERN = new RegExp(
-  `^\\s*(?:$|[,;:!?)${MASK_CHARACTER}]|[.\\-–—](?:\\s|$)|(?:about|after|and|at|before|by|for|from|if|in|on|or|re|so|then|to|with)\\b)`,
-  'i',
-);
+/** What can follow a date that describes no noun. */
+export const PHRASE_END = `\\s*(?:$|[,;:!?)${MASK_CHARACTER}]|[.\\-–—](?:\\s|$)|(?:about|after|and|at|before|by|for|from|if|in|on|or|re|so|then|to|with)\\b)`;
+const PHRASE_END_PATTERN = new RegExp(`^${PHRASE_END}`, 'i');
+/** A verb that is never a noun, or one with its object: "call the bank", but not "call notes". */
+const INSTRUCTION_PATTERN =
+  /^\s+(?:(?:ask|bring|buy|cancel|collect|finish|go|pick up|remind|renew|send|submit|write)\b|(?:book|call|check|clean|email|get|meet|pay|return|take|text|visit)\s+(?:(?:the|an?|my|our|out|mum|mom|dad)\b|\p{Lu}))/u;
 const FORWARD_DURATION_PATTERN = /^(?:in|within|next|(?:the )?(?:end|day after))\b|\bfrom\b/i;
 const CLOCK_TIME_PATTERN = /\d\s*(?:[ap]\.?m\b|o'?clock)/i;
 const AMBIGUOUS_WORD_PATTERN = /\b(?:sun|sat|wed|mon|jan|mar|march|april|may|june|august|dec)\b/i;
@@ -42,9 +44,14 @@ function maskText(text: string): string {
   return MASK_CHARACTER.repeat(text.length);
 }
 
-/** Masks the parts of `text` that resemble a date but are not one. Offsets are preserved. */
+/**
+ * Masks the parts of `text` that resemble a date but are not one, and respells "10.30am" and "@ 5"
+ * for chrono. Offsets are preserved.
+ */
 export function maskNonDates(text: string, isDotDateLocale: boolean): string {
   return text
+    .replace(/\b(\d{1,2})\.(?=\d\d\s*[ap]m\b)/gi, '$1:')
+    .replace(/@ (?=\d)/g, 'at')
     .replace(NUMERIC_DATE_PATTERN, (match: string, cue: string | undefined, digits: string) => {
       if (cue === undefined) return maskText(match);
       if (!isDotDateLocale) return /^\d+\.\d+\.?$/.test(digits) ? maskText(match) : match;
@@ -81,6 +88,7 @@ interface PhraseContext {
   isAtStart: boolean;
   /** No noun follows that the phrase could describe, as "hats" does in "sun hats". */
   isAtPhraseEnd: boolean;
+  isBeforeInstruction: boolean;
 }
 
 function isTimeIntended({ phrase, hasCue, isAtPhraseEnd }: PhraseContext): boolean {
@@ -90,11 +98,11 @@ function isTimeIntended({ phrase, hasCue, isAtPhraseEnd }: PhraseContext): boole
   if (/\d:\d\d/.test(phrase)) return hasCue || /\d:\d[05]\b/.test(phrase);
   if (/noon|midday|midnight/i.test(phrase))
     return hasCue || (isAtPhraseEnd && phrase === phrase.toLowerCase());
-  return /^at \d{1,2}(?: in the \w+)?$/i.test(phrase) && isAtPhraseEnd;
+  return /^at ?\d{1,2}(?: in the \w+)?$/i.test(phrase) && isAtPhraseEnd;
 }
 
 function isDateIntended(result: ParsedResult, context: PhraseContext): boolean {
-  const { phrase, hasCue, isAtStart, isAtPhraseEnd } = context;
+  const { phrase, hasCue, isAtStart, isAtPhraseEnd, isBeforeInstruction } = context;
   if (phrase === 'SAT' || /^now$|\b(?:last|past|ago)\b/i.test(phrase)) return false;
   if (isRelative(result) && !new RegExp(`\\b${WEEKDAY}\\b`, 'i').test(phrase)) {
     if (!isAtStart && !isAtPhraseEnd) return false;
@@ -105,6 +113,7 @@ function isDateIntended(result: ParsedResult, context: PhraseContext): boolean {
     return true;
   if (/^(?:on )?\d+[/-]\d+$/i.test(phrase)) return isAtPhraseEnd;
   if (/^(?:sun|weekend)$/i.test(phrase)) return hasCue && isAtPhraseEnd;
+  if (isAtStart && isBeforeInstruction) return true;
   if (AMBIGUOUS_WORD_PATTERN.test(phrase)) return isAtPhraseEnd || (hasCue && /\d/.test(phrase));
   if (hasCue || isAtPhraseEnd) return true;
   // A weekday describes the next word in "Sunday roast", and "Today" names one in "USA Today app".
@@ -149,7 +158,10 @@ export function locateDuePhrase(result: ParsedResult, text: string): TextRange |
     hasCue,
     isAtStart: textBefore.trim() === '',
     isAtPhraseEnd: PHRASE_END_PATTERN.test(textAfter),
+    isBeforeInstruction: INSTRUCTION_PATTERN.test(textAfter),
   };
+  // In "cake for Saturday party", the day describes the next word.
+  if (/^for/i.test(cue) && !context.isAtPhraseEnd && !/\d/.test(phrase)) return null;
   const isIntended = hasDate(result) ? isDateIntended(result, context) : isTimeIntended(context);
   return isIntended ? { start: start - cue.length - article.length, end } : null;
 }
