@@ -19,7 +19,8 @@ export function BackdropTarget({ children }: { children: ReactNode }): ReactNode
   const isCovered = useTopOverlayId() !== undefined;
   return (
     <IsInsideTargetContext value>
-      <View aria-hidden={isCovered} style={styles.fill}>
+      {/* Without `collapsable`, each change of `aria-hidden` would re-parent the native navigator. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
         <BlurTargetView ref={blurTargetRef} style={styles.fill}>
           {children}
         </BlurTargetView>

@@ -54,6 +54,8 @@ export function ConfirmDialog({
       <Backdrop onPress={cancel} />
       <View
         testID="confirm-dialog"
+        // A flattened view has no native children, so their escape gesture would not reach it.
+        collapsable={false}
         role="alertdialog"
         aria-label={title}
         onAccessibilityEscape={cancel}
