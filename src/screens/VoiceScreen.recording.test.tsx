@@ -79,12 +79,15 @@ it('explains a microphone that fails to start', async () => {
   expect(await screen.findByText(/^The microphone isn’t available/)).toBeVisible();
 });
 
-it('starts and stops on a screen reader’s taps', async () => {
+it.each([
+  ['TalkBack', activateTalkButton],
+  ['VoiceOver', () => fireEvent(getTalkButton(), 'accessibilityTap')],
+])('starts and stops on %s’s double taps', async (_screenReader, doubleTap) => {
   const app = await renderVoiceMode();
-  await activateTalkButton();
+  await doubleTap();
   await act(async () => app.recorder.advance(3_000));
   expect(screen.getByRole('button', { name: 'Cancel recording' })).toBeVisible();
-  await activateTalkButton();
+  await doubleTap();
   await app.waitForDeletion();
   expect(app.getUploadCount()).toBe(1);
 });

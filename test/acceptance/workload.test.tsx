@@ -126,7 +126,7 @@ it('opens the tasks behind a reason', async () => {
 
 it('lists the tasks of a tapped day', async () => {
   await openReport();
-  await fireEvent(screen.getByRole('slider'), 'layout', {
+  await fireEvent(screen.getByRole('adjustable'), 'layout', {
     nativeEvent: { layout: { width: 280 } },
   });
 

@@ -87,6 +87,8 @@ export function TalkButton({
         aria-disabled={isDisabled && !isRecording}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={handleActivate}
+        // iOS ignores `activate` on a double tap, and would send an instant press and release.
+        onAccessibilityTap={handleActivate}
         onStartShouldSetResponder={() => !isDisabled || isRecording}
         onResponderGrant={handleGrant}
         onResponderMove={handleMove}

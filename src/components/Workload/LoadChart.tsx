@@ -3,6 +3,7 @@ import { type AccessibilityActionEvent, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
 import { ColorDot, PRIORITY_LABELS, playSelectionHaptic, Text } from '@/components/ui';
@@ -51,13 +52,17 @@ export function LoadChart({
   useEffect(() => growth.set(withTiming(1, SLIDE)), [growth]);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }));
 
+  const toggleDayAt = (x: number): void => {
+    const dayIndex = clampIndex(Math.floor((x / width) * days.length));
+    playSelectionHaptic();
+    onSelect(dayIndex === selectedIndex ? null : dayIndex);
+  };
+
   const tap = useTapGesture({
     testID: 'load-chart-tap',
-    runOnJS: true,
     onActivate: ({ x }) => {
-      const dayIndex = clampIndex(Math.floor((x / width) * days.length));
-      playSelectionHaptic();
-      onSelect(dayIndex === selectedIndex ? null : dayIndex);
+      'worklet';
+      scheduleOnRN(toggleDayAt, x);
     },
   });
 
@@ -80,7 +85,8 @@ export function LoadChart({
     <GestureDetector gesture={tap}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` sets no trait on iOS, so VoiceOver could not step through the days.
+        accessibilityRole="adjustable"
         aria-label="Load per day"
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

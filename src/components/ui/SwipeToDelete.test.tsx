@@ -56,3 +56,9 @@ it('deletes through the accessibility action, with no swipe', async () => {
 
   expect(onDelete).toHaveBeenCalledTimes(1);
 });
+
+it('deletes on VoiceOver’s double tap', async () => {
+  await fireEvent(screen.getByRole('button', { name: 'Delete work' }), 'accessibilityTap');
+
+  expect(onDelete).toHaveBeenCalledTimes(1);
+});

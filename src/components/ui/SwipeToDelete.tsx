@@ -103,6 +103,8 @@ export function SwipeToDelete({
           disabled={!isEnabled}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={deleteRow}
+          // iOS ignores `activate` on a double tap, and would touch the row that covers the button.
+          onAccessibilityTap={deleteRow}
           onPress={deleteRow}
           style={styles.button}
         >
