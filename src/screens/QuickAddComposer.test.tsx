@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { processColor, StyleSheet } from 'react-native';
 
 import { buildTestTag } from '../../test/builders';
 import { renderApp } from '../../test/renderApp';
@@ -22,6 +23,15 @@ it('highlights the recognized words', async () => {
 
   const highlights = screen.getAllByTestId('highlight', { includeHiddenElements: true });
   expect(highlights.map((node) => node.props.children)).toEqual(['fri 3pm', '#work', '!high']);
+});
+
+it('hides the highlighted copy with a colour that Android does not read as unset', async () => {
+  await openComposer('Book venue tomorrow');
+
+  const highlight = screen.getByTestId('highlight', { includeHiddenElements: true });
+  const color = processColor(StyleSheet.flatten(highlight.props.style).color) as number;
+  expect(color >>> 24).toBe(0);
+  expect(color).not.toBe(0);
 });
 
 it('adds the task and stays open for the next', async () => {

@@ -73,7 +73,8 @@ export function QuickAddInput({
 const useStyles = createStyleHook(({ colors, spacing }) => ({
   stack: { flexDirection: 'row', marginBottom: spacing.xs },
   layer: { width: '100%', letterSpacing: 0 },
-  copy: { color: 'transparent', letterSpacing: 0 },
+  // Android reads `transparent` as no colour, and would draw the text in black.
+  copy: { color: applyOpacity(colors.text, 0), letterSpacing: 0 },
   highlight: { backgroundColor: applyOpacity(colors.accent, HIGHLIGHT_OPACITY) },
   input: { marginLeft: '-100%', zIndex: 1 },
 }));
