@@ -1,3 +1,5 @@
+import axios, { AxiosError } from 'axios';
+
 import {
   buildProposedTask,
   buildTaskProposal,
@@ -63,6 +65,15 @@ describe('failures', () => {
     const result = api.proposeTasks(BODY);
     await jest.advanceTimersByTimeAsync(31_000);
     expect(await result).toMatchObject(expected);
+  });
+
+  it('returns timeout for a network error at the deadline, as Android reports one', async () => {
+    const { api } = setUpClient();
+    jest.spyOn(axios, 'post').mockImplementationOnce(async () => {
+      jest.advanceTimersByTime(30_000);
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    });
+    expect(await api.proposeTasks(BODY)).toEqual({ ok: false, failure: 'timeout' });
   });
 
   it('sends nothing while offline', async () => {

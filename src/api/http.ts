@@ -47,6 +47,7 @@ export function createPostFunction(config: AppConfig, network: Network): PostFun
   return async ({ path, body, responseSchema, headers, signal }) => {
     if (config.apiBaseUrl === null) return { ok: false, failure: 'notConfigured' };
     if (!(await network.isOnline())) return { ok: false, failure: 'offline' };
+    const deadlineMs = Date.now() + REQUEST_TIMEOUT_MS;
     try {
       const response = await axios.post<unknown>(config.apiBaseUrl + path, body, {
         headers,
@@ -65,7 +66,9 @@ export function createPostFunction(config: AppConfig, network: Network): PostFun
       if (response) {
         return { ok: false, failure: getResponseFailure(response), httpStatus: response.status };
       }
-      if (code === AxiosError.ETIMEDOUT) return { ok: false, failure: 'timeout' };
+      // React Native on Android reports an expired `timeout` as a network error.
+      const hasTimedOut = code === AxiosError.ETIMEDOUT || Date.now() >= deadlineMs;
+      if (hasTimedOut) return { ok: false, failure: 'timeout' };
       return { ok: false, failure: (await network.isOnline()) ? 'unreachable' : 'offline' };
     }
   };
