@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { resetAppStateMock } from './appState';
@@ -15,6 +16,9 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 setUpTests();
+
+// The preset ends native animations on a timer, after which the tab navigator sets state outside `act`.
+jest.mocked(NativeModules.NativeAnimatedModule.startAnimatingNode).mockImplementation(() => {});
 
 // @gorhom/bottom-sheet logs these on every mount under Jest, which has no native views.
 const BOTTOM_SHEET_WARNINGS = /Dependencies should only be used on the web|scrollable node handle/;
