@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS } from '@/constants/time';
 
 import { buildTestTask } from '../../test/builders';
+import { pressButton } from '../../test/controls';
 import { connectServer } from '../../test/premium';
 import { createPlatformServices, renderApp } from '../../test/renderApp';
 import { renderPremiumApp } from '../../test/renderPremiumApp';
@@ -15,9 +16,6 @@ async function renderFreeApp(tab: 'Assistant' | 'Settings', services = createPla
   await app.navigate('Tabs', { screen: tab });
   return { ...app, server };
 }
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 afterEach(() => jest.useRealTimers());
 

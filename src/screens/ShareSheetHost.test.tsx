@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import { setAppState } from '../../test/appState';
 import { buildTestTag, buildTestTask } from '../../test/builders';
+import { pressControl } from '../../test/controls';
 import { createPlatformServices, renderApp } from '../../test/renderApp';
 
 const URL = 'https://example.com/a';
@@ -10,11 +11,6 @@ const HEADING = 'Save to your board';
 
 const findSheet = async () => within(await screen.findByLabelText(HEADING));
 const findTitleInput = async () => (await findSheet()).getByLabelText('Title');
-
-async function pressControl(app, name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-  await app.waitForIdle();
-}
 
 async function sendShare(app, share) {
   await act(async () => void app.services.shareReceiver.emitShare(share));
@@ -37,9 +33,9 @@ it('acceptance 11: a shared page prefills the sheet and is saved to To Do with s
   const app = await openShare(PAGE, { tasks: [buildTestTask({ title: 'Older' })] });
 
   expect(await findTitleInput()).toHaveDisplayValue('Tax guide');
-  await pressControl(app, 'Edit notes');
+  await pressControl(app, 'button', 'Edit notes');
   expect((await findSheet()).getByLabelText('Notes')).toHaveDisplayValue(URL);
-  await pressControl(app, 'Save task');
+  await pressControl(app, 'button', 'Save task');
 
   expect(app.getColumnTitles('todo')).toEqual(['Tax guide', 'Older']);
   expect((await app.getStoredTasks())[0]).toMatchObject({
@@ -57,7 +53,7 @@ it('saves the chosen priority, due date and tags', async () => {
   await fireEvent.press(sheet.getByRole('radio', { name: 'High' }));
   await fireEvent.press(sheet.getByRole('button', { name: 'Tomorrow' }));
   await fireEvent.press(sheet.getByRole('checkbox', { name: 'work' }));
-  await pressControl(app, 'Save task');
+  await pressControl(app, 'button', 'Save task');
 
   expect(await app.getStoredTasks()).toMatchObject([
     { priority: 'high', dueAt: expect.any(String), tagIds: ['work'] },
@@ -68,7 +64,7 @@ it('refuses an empty title', async () => {
   const app = await openShare(PAGE);
   await fireEvent.changeText(await findTitleInput(), ' ');
 
-  await pressControl(app, 'Save task');
+  await pressControl(app, 'button', 'Save task');
 
   expect(screen.getByText('Enter a title.')).toBeOnTheScreen();
   expect(await app.getStoredTasks()).toEqual([]);
@@ -81,7 +77,7 @@ it('shows a failed save and keeps the draft', async () => {
     "CREATE TRIGGER fail BEFORE INSERT ON tasks BEGIN SELECT RAISE(ABORT, 'I/O'); END",
   );
 
-  await pressControl(app, 'Save task');
+  await pressControl(app, 'button', 'Save task');
 
   expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
   expect(await findTitleInput()).toHaveDisplayValue('Tax guide');
@@ -91,8 +87,8 @@ it('asks before it discards an edited share', async () => {
   const app = await openShare(PAGE);
   await fireEvent.changeText(await findTitleInput(), 'Edited');
 
-  await pressControl(app, 'Close');
-  await pressControl(app, 'Keep editing');
+  await pressControl(app, 'button', 'Close');
+  await pressControl(app, 'button', 'Keep editing');
 
   expect(await findTitleInput()).toHaveDisplayValue('Edited');
 });
@@ -114,9 +110,9 @@ it('leaves an open editor as it was', async () => {
 describe('the toast', () => {
   it('undoes the save', async () => {
     const app = await launchWithShare(PAGE);
-    await pressControl(app, 'Save task');
+    await pressControl(app, 'button', 'Save task');
 
-    await pressControl(app, 'Undo');
+    await pressControl(app, 'button', 'Undo');
 
     expect(await app.getStoredTasks()).toEqual([]);
   });
@@ -126,11 +122,11 @@ describe('the toast', () => {
       tasks: [buildTestTask({ tagIds: ['work'] })],
       tags: [buildTestTag('work')],
     });
-    await pressControl(app, 'work', 'checkbox');
+    await pressControl(app, 'checkbox', 'work');
     await sendShare(app, PAGE);
-    await pressControl(app, 'Save task');
+    await pressControl(app, 'button', 'Save task');
 
-    await pressControl(app, 'View');
+    await pressControl(app, 'button', 'View');
 
     const [{ id }] = await app.getStoredTasks();
     expect(app.navigation.getCurrentRoute()).toMatchObject({
@@ -149,7 +145,7 @@ describe('a link that is on the board', () => {
     const app = await openShare(PAGE, data());
     expect(await screen.findByText('This link is already on your board')).toBeOnTheScreen();
 
-    await pressControl(app, 'Open task');
+    await pressControl(app, 'button', 'Open task');
 
     expect(app.navigation.getCurrentRoute().params).toEqual({ taskId: 'Read it' });
     expect(app.getColumnTitles('todo')).toEqual(['Read it']);
@@ -158,7 +154,7 @@ describe('a link that is on the board', () => {
   it('can be saved anyway', async () => {
     const app = await openShare(PAGE, data());
 
-    await pressControl(app, 'Save anyway');
+    await pressControl(app, 'button', 'Save anyway');
 
     expect(app.getColumnTitles('todo')).toEqual(['Tax guide', 'Read it']);
   });
@@ -170,8 +166,8 @@ describe('a list', () => {
   it('is saved as subtasks', async () => {
     const app = await openShare(LIST);
 
-    await pressControl(app, 'Subtasks', 'radio');
-    await pressControl(app, 'Save task');
+    await pressControl(app, 'radio', 'Subtasks');
+    await pressControl(app, 'button', 'Save task');
 
     const subtasks = [
       { title: 'milk', done: true },
@@ -184,8 +180,8 @@ describe('a list', () => {
   it('is saved as separate tasks', async () => {
     const app = await openShare(LIST);
 
-    await pressControl(app, 'Separate tasks', 'radio');
-    await pressControl(app, 'Save 3 tasks');
+    await pressControl(app, 'radio', 'Separate tasks');
+    await pressControl(app, 'button', 'Save 3 tasks');
 
     expect([app.getColumnTitles('todo'), app.getColumnTitles('done')]).toEqual([
       ['eggs', 'bread'],
@@ -201,7 +197,7 @@ describe('content that cannot be saved in full', () => {
       await screen.findByText(/the last 2,000,000 characters will be left out/),
     ).toBeOnTheScreen();
 
-    await pressControl(app, 'Save shortened task');
+    await pressControl(app, 'button', 'Save shortened task');
 
     expect((await app.getStoredTasks())[0].notes).toHaveLength(10_000);
   });
@@ -234,7 +230,7 @@ describe('delivery', () => {
     await sendShare(app, { text: 'Call Sam' });
     expect(await screen.findByText(/1 more waiting/)).toBeOnTheScreen();
 
-    await pressControl(app, 'Save task');
+    await pressControl(app, 'button', 'Save task');
 
     expect(await screen.findByDisplayValue('Call Sam')).toBeOnTheScreen();
   });
@@ -258,7 +254,7 @@ describe('delivery', () => {
     expect(await screen.findByText('You already saved this')).toBeOnTheScreen();
     expect(app.getColumnTitles('todo')).toEqual(['Tax guide']);
 
-    await pressControl(app, 'Save anyway');
+    await pressControl(app, 'button', 'Save anyway');
     expect(app.getColumnTitles('todo')).toEqual(['Tax guide', 'Tax guide']);
   });
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Task } from '@/domain/task';
 import type { ProposedChange, VoiceResult } from '@/domain/taskProposal';
@@ -9,6 +9,7 @@ import {
   buildProposedTask,
   buildVoiceResult,
 } from '../../test/cannedResponses';
+import { pressButton } from '../../test/controls';
 import { renderVoiceMode } from '../../test/voice';
 
 const DENTIST = buildTestTask({ title: 'Call the dentist' });
@@ -26,7 +27,6 @@ function renderAndSpeakChange(change: Partial<ProposedChange>, tasks: Task[]) {
 }
 
 const findButton = (name: string) => screen.findByRole('button', { name });
-const pressButton = async (name: string) => fireEvent.press(await findButton(name));
 
 it('shows both sides and writes nothing before a confirmation', async () => {
   const app = await renderAndSpeak({ transcript: 'Call the dentist.', reply: 'Add it?' });

@@ -1,14 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTestTag, buildTestTask } from '../builders';
+import { pressControl } from '../controls';
 import { renderApp, type RenderedApp } from '../renderApp';
 
 let app: RenderedApp;
-
-async function pressControl(name: string, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-  await app.waitForIdle();
-}
 
 const typeName = async (name: string) =>
   fireEvent.changeText(await screen.findByLabelText('Name'), name);
@@ -23,8 +19,8 @@ async function openScreen(name: 'Tags' | 'Categories') {
       buildTestTask({ title: 'Finished', tagIds: ['work'], status: 'done' }),
     ],
   });
-  await pressControl('Settings', 'tab');
-  await pressControl(name);
+  await pressControl(app, 'tab', 'Settings');
+  await pressControl(app, 'button', name);
 }
 
 it('shows how many tasks use each tag, Done included', async () => {
@@ -36,11 +32,11 @@ it('shows how many tasks use each tag, Done included', async () => {
 
 it('renames and recolours a tag', async () => {
   await openScreen('Tags');
-  await pressControl('work');
+  await pressControl(app, 'button', 'work');
 
   await typeName('office');
-  await pressControl('Purple', 'radio');
-  await pressControl('Save');
+  await pressControl(app, 'radio', 'Purple');
+  await pressControl(app, 'button', 'Save');
 
   expect(await screen.findByRole('button', { name: 'office' })).toBeOnTheScreen();
   expect(getLabels().tags).toContainEqual({ id: 'work', name: 'office', color: '#8B6CEF' });
@@ -48,10 +44,10 @@ it('renames and recolours a tag', async () => {
 
 it('shows a duplicate name beside the field and keeps the typed text', async () => {
   await openScreen('Tags');
-  await pressControl('work');
+  await pressControl(app, 'button', 'work');
 
   await typeName('HOME');
-  await pressControl('Save');
+  await pressControl(app, 'button', 'Save');
 
   expect(await screen.findByText('You already have a tag with this name.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('HOME');
@@ -59,11 +55,11 @@ it('shows a duplicate name beside the field and keeps the typed text', async () 
 
 it('asks before it discards a typed name', async () => {
   await openScreen('Tags');
-  await pressControl('New tag');
+  await pressControl(app, 'button', 'New tag');
   await typeName('errands');
 
-  await pressControl('Close');
-  await pressControl('Keep editing');
+  await pressControl(app, 'button', 'Close');
+  await pressControl(app, 'button', 'Keep editing');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('errands');
 });
@@ -71,10 +67,10 @@ it('asks before it discards a typed name', async () => {
 it('adds the first category from the empty state', async () => {
   app = await renderApp();
   await app.navigate('Categories');
-  await pressControl('Add a category');
+  await pressControl(app, 'button', 'Add a category');
 
   await typeName('Finance');
-  await pressControl('Add category');
+  await pressControl(app, 'button', 'Add category');
 
   expect(await screen.findByRole('button', { name: 'Finance' })).toBeOnTheScreen();
 });
@@ -82,9 +78,9 @@ it('adds the first category from the empty state', async () => {
 it('deletes a used category after confirmation and keeps its task', async () => {
   await openScreen('Categories');
 
-  await pressControl('Delete Finance');
+  await pressControl(app, 'button', 'Delete Finance');
   expect(screen.getByText(/removed from 1 task\./)).toBeOnTheScreen();
-  await pressControl('Delete');
+  await pressControl(app, 'button', 'Delete');
 
   expect(screen.getByText('No categories yet')).toBeOnTheScreen();
   expect(await app.getStoredTasks()).toMatchObject([{ categoryId: null }, { categoryId: null }]);
@@ -93,9 +89,9 @@ it('deletes a used category after confirmation and keeps its task', async () => 
 it('deletes an unused tag without confirmation and restores it on Undo', async () => {
   await openScreen('Tags');
 
-  await pressControl('Delete home');
+  await pressControl(app, 'button', 'Delete home');
   expect(screen.queryByRole('button', { name: 'home' })).toBeNull();
 
-  await pressControl('Undo');
+  await pressControl(app, 'button', 'Undo');
   expect(screen.getByRole('button', { name: 'home' })).toBeOnTheScreen();
 });

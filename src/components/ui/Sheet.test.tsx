@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { pressButton } from '../../../test/controls';
 import {
   BackdropTarget,
   Button,
@@ -58,8 +59,6 @@ function SheetOwner({ isGuarded, isDismissible }: Partial<SheetProps>) {
 const onDuplicate = jest.fn();
 let backListeners: (() => unknown)[] = [];
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const pressAndroidBack = () => act(async () => void backListeners.at(-1)!());
 const queryField = () => screen.queryByLabelText('Name', { includeHiddenElements: true });
 
