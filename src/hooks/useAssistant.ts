@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { type RefObject, useState } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { type ScreenScrollView, useConfirm } from '@/components/ui';
@@ -41,6 +41,7 @@ export function useAssistant(scrollRef: RefObject<ScreenScrollView | null>): Ass
   const [mode, setMode] = useState<PromptMode>('create');
   const [prompt, setPrompt] = useState('');
   const [unopenedProposal, setUnopenedProposal] = useState<TaskProposal | null>(null);
+  const sentPromptRef = useRef('');
   useScrollToTop(scrollRef);
 
   function clearResult(): void {
@@ -50,7 +51,8 @@ export function useAssistant(scrollRef: RefObject<ScreenScrollView | null>): Ass
 
   function openProposal(plan: TaskProposal): void {
     setUnopenedProposal(null);
-    setPrompt('');
+    // Text that was typed after sending belongs to the next request.
+    setPrompt((current) => (current.trim() === sentPromptRef.current ? '' : current));
     navigation.navigate('PlanReview', { plan });
   }
 
@@ -64,6 +66,7 @@ export function useAssistant(scrollRef: RefObject<ScreenScrollView | null>): Ass
       return;
     }
 
+    sentPromptRef.current = text;
     const proposal = await run((options) => requestTaskProposal(mode, text, options));
     if (!proposal) return;
     const hasTasks = proposal.tasks.length > 0;

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deleteAllData } from '@/store/thunks/userData';
 
 import { buildTaskProposal } from '../../test/cannedResponses';
+import { pressButton } from '../../test/controls';
 import {
   buildErrorResponse,
   INVALID_JSON,
@@ -16,8 +17,6 @@ type PremiumApp = Awaited<ReturnType<typeof renderPremiumApp>>;
 const PROMPT = 'call the dentist';
 
 const getPromptInput = () => screen.getByLabelText('Request');
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const selectMode = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));
 const waitForRoute = ({ navigation }: PremiumApp, name: string) =>
   waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe(name));
@@ -106,6 +105,20 @@ describe('pending', () => {
     await app.navigate('Tabs', { screen: 'Assistant' });
     await pressButton('Review');
     await waitForRoute(app, 'PlanReview');
+  });
+
+  it('keeps the next prompt when an earlier answer opens', async () => {
+    const app = await renderPremiumApp();
+    const response = Promise.withResolvers<void>();
+    app.server.enqueue('/ai/run', { waitFor: response.promise });
+    await sendPrompt(PROMPT);
+    await fireEvent.changeText(getPromptInput(), 'renew the passport');
+
+    await act(async () => response.resolve());
+    await waitForRoute(app, 'PlanReview');
+
+    const input = screen.getByLabelText('Request', { includeHiddenElements: true });
+    expect(input).toHaveDisplayValue('renew the passport');
   });
 });
 
