@@ -9,6 +9,7 @@ import { FieldMessage, Sheet } from '@/components/ui';
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
 import type { TaskStatus } from '@/domain/task';
 import { useQuickAdd } from '@/hooks/useQuickAdd';
+import { useResetKey } from '@/hooks/useResetKey';
 
 interface QuickAddComposerProps {
   isOpen: boolean;
@@ -17,7 +18,11 @@ interface QuickAddComposerProps {
   onClose: () => void;
 }
 
-export function QuickAddComposer({ isOpen, status, onClose }: QuickAddComposerProps): ReactNode {
+export function QuickAddComposer(props: QuickAddComposerProps): ReactNode {
+  return <ComposerSheet key={useResetKey()} {...props} />;
+}
+
+function ComposerSheet({ isOpen, status, onClose }: QuickAddComposerProps): ReactNode {
   const composer = useQuickAdd(status, onClose);
   const { text, parsed, feedback } = composer;
   const inputRef = useRef<TextInputInstance>(null);

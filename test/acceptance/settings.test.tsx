@@ -6,20 +6,16 @@ import { updateTask } from '@/store/thunks/tasks';
 
 import { setAppState } from '../appState';
 import { buildTestTag, buildTestTask, getTimestampInDays } from '../builders';
+import { pressControl } from '../controls';
 import type { TestOptions } from '../createTestStore';
 import { createFakeDevice } from '../fakeDevice';
 import { createPlatformServices, renderApp, type RenderedApp } from '../renderApp';
 
 let app: RenderedApp;
 
-async function pressControl(role: string, name: string) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-  await app.waitForIdle();
-}
-
 async function openSettings(options: TestOptions = {}) {
   app = await renderApp(options);
-  await pressControl('tab', 'Settings');
+  await pressControl(app, 'tab', 'Settings');
 }
 
 function openSettingsWithPermission(permission: object) {
@@ -39,26 +35,41 @@ describe('Delete all data', () => {
     expect(scheduler.getListed()).toHaveLength(2);
     scheduler.deliver(scheduler.getListed()[0].id);
 
-    await pressControl('button', 'Delete all data');
-    await pressControl('button', 'Delete everything');
+    await pressControl(app, 'button', 'Delete all data');
+    await pressControl(app, 'button', 'Delete everything');
 
     expect(await screen.findByText('All data deleted')).toBeOnTheScreen();
     expect(getRow('Tags')).toHaveAccessibilityValue({ text: '0' });
     expect(await app.getStoredTasks()).toEqual([]);
     expect(scheduler.getListed()).toEqual([]);
     expect(scheduler.getDelivered()).toEqual([]);
-    await pressControl('tab', 'Board');
+    await pressControl(app, 'tab', 'Board');
     expect(screen.getByText('No tasks yet — tap + to add one.')).toBeOnTheScreen();
   });
 
   it('keeps everything when the confirmation is cancelled', async () => {
     await openSettings({ tasks: [buildDatedTask()] });
 
-    await pressControl('button', 'Delete all data');
-    await pressControl('button', 'Cancel');
+    await pressControl(app, 'button', 'Delete all data');
+    await pressControl(app, 'button', 'Cancel');
 
     expect(await app.getStoredTasks()).toHaveLength(1);
     expect(app.services.scheduler.getListed()).toHaveLength(2);
+  });
+
+  it('erases the text that was left in quick add', async () => {
+    app = await renderApp();
+    await pressControl(app, 'button', 'Quick add');
+    await fireEvent.changeText(await screen.findByLabelText('New task'), 'Call the clinic');
+    await pressControl(app, 'button', 'Close');
+    await pressControl(app, 'tab', 'Settings');
+
+    await pressControl(app, 'button', 'Delete all data');
+    await pressControl(app, 'button', 'Delete everything');
+
+    await pressControl(app, 'tab', 'Board');
+    await pressControl(app, 'button', 'Quick add');
+    expect(await screen.findByLabelText('New task')).toHaveDisplayValue('');
   });
 
   it('removes a pending Undo', async () => {
@@ -66,8 +77,8 @@ describe('Delete all data', () => {
     await act(() => app.dispatch(updateTask('Pay rent', { status: 'done' })));
     expect(getRow('Undo')).toBeOnTheScreen();
 
-    await pressControl('button', 'Delete all data');
-    await pressControl('button', 'Delete everything');
+    await pressControl(app, 'button', 'Delete all data');
+    await pressControl(app, 'button', 'Delete everything');
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
@@ -79,14 +90,14 @@ describe('theme', () => {
   it('applies a choice at once', async () => {
     await openSettings();
 
-    await pressControl('radio', 'Dark');
+    await pressControl(app, 'radio', 'Dark');
 
     expect(screen.getByTestId('theme-root')).toHaveStyle(darkStyle);
   });
 
   it('starts in the stored theme after a restart, with no transition', async () => {
     await openSettings();
-    await pressControl('radio', 'Dark');
+    await pressControl(app, 'radio', 'Dark');
 
     await app.restart();
 
@@ -99,17 +110,17 @@ describe('reminders', () => {
   it('cancels reminders when switched off and restores them when switched on', async () => {
     await openSettings({ tasks: [buildDatedTask()] });
 
-    await pressControl('switch', 'Reminders');
+    await pressControl(app, 'switch', 'Reminders');
     expect(app.services.scheduler.getListed()).toHaveLength(0);
 
-    await pressControl('switch', 'Reminders');
+    await pressControl(app, 'switch', 'Reminders');
     expect(app.services.scheduler.getListed()).toHaveLength(2);
   });
 
   it('links a denied permission to the system settings', async () => {
     await openSettingsWithPermission({ status: 'denied' });
 
-    await pressControl('button', 'Notifications');
+    await pressControl(app, 'button', 'Notifications');
 
     expect(app.services.device.getSystemSettingsOpenCount()).toBe(1);
   });
@@ -132,7 +143,7 @@ describe('reminders', () => {
     await setAppState('active');
     await app.waitForIdle();
 
-    await pressControl('button', 'Notifications');
+    await pressControl(app, 'button', 'Notifications');
 
     expect(services.scheduler.calls).toContainEqual({ method: 'requestPermission' });
     expect(services.scheduler.getListed()).toHaveLength(2);
@@ -149,7 +160,7 @@ describe('reminders', () => {
     const services = createPlatformServices({ device: createFakeDevice('android') });
     await openSettings({ services });
 
-    await pressControl('button', 'Exact timing');
+    await pressControl(app, 'button', 'Exact timing');
 
     expect(services.scheduler.calls).toContainEqual({ method: 'requestExactAlarms' });
   });
@@ -164,7 +175,7 @@ it('shows the version', async () => {
 it("states the platform's backup rule on the Privacy screen", async () => {
   await openSettings();
 
-  await pressControl('button', 'Privacy');
+  await pressControl(app, 'button', 'Privacy');
 
   const expectedText =
     Platform.OS === 'ios' ? /backup includes your tasks/ : /out of cloud backups/;
