@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/components/App/ServicesContext';
 import { isTrialOffered } from '@/domain/entitlement';
 import type { SubscriptionPlan, SubscriptionProduct } from '@/domain/subscriptionProducts';
-import { toastActions } from '@/store/slices/toastSlice';
+import { openUrl } from '@/store/thunks/externalPages';
 
 import { useEntitlement } from './useEntitlement';
 import { type PurchaseControl, usePurchase } from './usePurchase';
@@ -53,12 +53,6 @@ export function usePaywall(): Paywall {
   const selectedProduct = products?.find(({ plan }) => plan === selectedPlan);
   const hasTrial = selectedProduct !== undefined && isTrialOffered(selectedProduct, entitlement);
 
-  function openLink(url: string): void {
-    device.openUrl(url).catch(() => {
-      dispatch(toastActions.showToast({ message: 'That page couldn’t be opened.', tone: 'error' }));
-    });
-  }
-
   return {
     ...purchase,
     isAvailable,
@@ -72,7 +66,9 @@ export function usePaywall(): Paywall {
     links: [
       { label: 'Terms', url: config.termsUrl },
       { label: 'Privacy', url: config.privacyUrl },
-    ].flatMap(({ label, url }) => (url ? { label, onPress: () => openLink(url) } : [])),
+    ].flatMap(({ label, url }) =>
+      url ? { label, onPress: () => void dispatch(openUrl(url)) } : [],
+    ),
     selectPlan,
     reloadProducts: () => {
       setHasLoadFailed(false);

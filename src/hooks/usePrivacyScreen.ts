@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '@/components/App/ServicesContext';
 import type { Device } from '@/services/device';
 import { selectSettings } from '@/store/selectors';
-import { toastActions } from '@/store/slices/toastSlice';
+import { openUrl } from '@/store/thunks/externalPages';
 
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -22,14 +22,10 @@ export function usePrivacyScreen(): PrivacyScreenModel {
   const { crashReportsEnabled } = useAppSelector(selectSettings);
   const { privacyUrl } = config;
 
-  const reportOpenFailure = (): void => {
-    dispatch(toastActions.showToast({ message: 'That link couldn’t be opened.', tone: 'error' }));
-  };
-
   return {
     osName: device.osName,
     areCrashReportsEnabled: crashReportsEnabled,
-    openPolicy: privacyUrl ? () => void device.openUrl(privacyUrl).catch(reportOpenFailure) : null,
+    openPolicy: privacyUrl ? () => void dispatch(openUrl(privacyUrl)) : null,
     goBack: () => navigation.goBack(),
   };
 }

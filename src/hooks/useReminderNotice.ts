@@ -1,8 +1,8 @@
-import { useServices } from '@/components/App/ServicesContext';
 import { useNow } from '@/components/Clock/ClockContext';
 import { selectOpenTasks } from '@/store/selectors';
 import { remindersActions } from '@/store/slices/remindersSlice';
 import type { RootState } from '@/store/store';
+import { openExactAlarmSettings, openSystemSettings } from '@/store/thunks/externalPages';
 import { reconcileReminders, requestReminderPermission } from '@/store/thunks/reminders';
 import { updateSettings } from '@/store/thunks/settings';
 
@@ -27,7 +27,6 @@ function findProblem({ reminders, settings }: RootState): ReminderProblem | null
 
 /** Returns what keeps reminders from arriving on time, once an open task needs one. */
 export function useReminderNotice(): ReminderNotice | null {
-  const { device, scheduler } = useServices();
   const dispatch = useAppDispatch();
   const runThunk = useRunThunk();
   const nowTimestamp = useNow().toISOString();
@@ -41,9 +40,9 @@ export function useReminderNotice(): ReminderNotice | null {
   if (problem === null) return null;
 
   const resolvers = {
-    denied: () => device.openSystemSettings(),
+    denied: openSystemSettings(),
     undetermined: requestReminderPermission(),
-    inexact: () => scheduler.requestExactAlarms(),
+    inexact: openExactAlarmSettings(),
     failed: reconcileReminders('launch'),
   };
   const dismiss = (): void => {

@@ -7,6 +7,7 @@ import type { Settings } from '@/domain/settings';
 import type { NotificationPermission } from '@/services/scheduler';
 import { selectCategories, selectSettings, selectTags } from '@/store/selectors';
 import { toastActions } from '@/store/slices/toastSlice';
+import { openExactAlarmSettings, openSystemSettings } from '@/store/thunks/externalPages';
 import { requestReminderPermission } from '@/store/thunks/reminders';
 import { updateSettings } from '@/store/thunks/settings';
 import { deleteAllData } from '@/store/thunks/userData';
@@ -32,7 +33,7 @@ interface SettingsScreenModel {
 
 export function useSettingsScreen(): SettingsScreenModel {
   const navigation = useNavigation();
-  const { device, scheduler } = useServices();
+  const { device } = useServices();
   const dispatch = useAppDispatch();
   const runThunk = useRunThunk();
   const confirm = useConfirm();
@@ -43,11 +44,6 @@ export function useSettingsScreen(): SettingsScreenModel {
   const [isDeletingData, setIsDeletingData] = useState(false);
   const scrollRef = useRef<ScreenScrollView>(null);
   useScrollToTop(scrollRef);
-
-  const reportOpenFailure = (): void => {
-    const message = 'Couldn’t open your phone’s settings. Find Lanewise in the Settings app.';
-    dispatch(toastActions.showToast({ message, tone: 'error' }));
-  };
 
   const requestDeleteAllData = async (): Promise<void> => {
     playWarningHaptic();
@@ -79,9 +75,9 @@ export function useSettingsScreen(): SettingsScreenModel {
     changeSettings: (values) => void runThunk(updateSettings(values)),
     changePermission: () => {
       if (permission?.status === 'undetermined') void runThunk(requestReminderPermission());
-      else device.openSystemSettings().catch(reportOpenFailure);
+      else void dispatch(openSystemSettings());
     },
-    changeExactAlarms: () => void scheduler.requestExactAlarms().catch(reportOpenFailure),
+    changeExactAlarms: () => void dispatch(openExactAlarmSettings()),
     openScreen: (name) => navigation.navigate(name),
     requestDeleteAllData,
   };

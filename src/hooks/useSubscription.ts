@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '@/components/App/ServicesContext';
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
 import { isPremium } from '@/domain/entitlement';
-import { PURCHASE_NOTICES } from '@/domain/purchaseOutcome';
 import { describeSubscription, type SubscriptionSummary } from '@/domain/subscriptionSummary';
-import { toastActions } from '@/store/slices/toastSlice';
+import { openSubscriptionPage } from '@/store/thunks/externalPages';
 
 import { useEntitlement } from './useEntitlement';
 import { type PurchaseControl, usePurchase } from './usePurchase';
@@ -22,18 +21,11 @@ interface Subscription extends SubscriptionSummary, PurchaseControl {
 export function useSubscription(): Subscription {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { billing, config } = useServices();
+  const { config } = useServices();
   const entitlement = useEntitlement();
   const summary = describeSubscription(entitlement, useDateFormatter(), useNow());
   const purchase = usePurchase();
   const isOnline = useAppSelector((state) => state.assistant.isOnline);
-
-  function openStorePage(): void {
-    billing.openSubscriptionManagement(entitlement.plan ?? 'monthly').catch(() => {
-      const { message } = PURCHASE_NOTICES.storeUnavailable;
-      dispatch(toastActions.showToast({ message, tone: 'error' }));
-    });
-  }
 
   return {
     ...summary,
@@ -42,6 +34,6 @@ export function useSubscription(): Subscription {
     isOnline,
     isPremium: isPremium(entitlement),
     openPaywall: () => navigation.navigate('Paywall'),
-    openStorePage,
+    openStorePage: () => void dispatch(openSubscriptionPage(entitlement.plan ?? 'monthly')),
   };
 }
