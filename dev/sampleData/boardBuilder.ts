@@ -1,4 +1,6 @@
-import { addDays, set, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
 
 import type { Category } from '@/domain/category';
 import { getNextTagColor, type Tag } from '@/domain/tag';

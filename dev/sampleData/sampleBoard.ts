@@ -1,4 +1,5 @@
-import { isWeekend, subDays } from 'date-fns';
+import { isWeekend } from 'date-fns/isWeekend';
+import { subDays } from 'date-fns/subDays';
 
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import { PRIORITIES } from '@/domain/task';

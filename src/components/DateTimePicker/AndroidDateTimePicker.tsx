@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { set } from 'date-fns';
+import { set } from 'date-fns/set';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { DateTimePickerProps } from '@/services/dateTimePicker';

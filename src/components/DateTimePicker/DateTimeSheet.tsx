@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState, type ComponentType, type ReactNode } from 'react';
 
 import { Button, Sheet } from '@/components/ui';
