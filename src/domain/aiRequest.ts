@@ -1,5 +1,5 @@
 import type { Priority, TaskStatus } from './task';
-import { createTextSchema } from './text';
+import { createTextSchema, findValidationError } from './text';
 
 export const MAX_PROMPT_LENGTH = 4_000;
 export const MAX_AI_REQUEST_COUNT = 50;
@@ -37,7 +37,7 @@ const promptSchema = createTextSchema('request', MAX_PROMPT_LENGTH);
 
 /** Returns the message for a `prompt` that is too long. */
 export function getPromptError(prompt: string): string | undefined {
-  return promptSchema.safeParse(prompt.trim()).error?.issues[0]?.message;
+  return findValidationError(promptSchema, prompt.trim());
 }
 
 /** Only analyze mode accepts an empty `prompt`. */

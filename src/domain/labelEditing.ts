@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { categoryNameSchema } from './category';
+import { isSameName } from './labelNames';
 import { tagNameSchema } from './tag';
-import { normalizeName } from './text';
 
 export type LabelKind = 'tag' | 'category';
 
@@ -29,7 +29,7 @@ export function createLabelDraftSchema(
   otherLabels: readonly Label[],
 ): z.ZodType<LabelDraft, LabelDraft> {
   const isUnique = (name: string): boolean =>
-    otherLabels.every((label) => normalizeName(label.name) !== normalizeName(name));
+    otherLabels.every((label) => !isSameName(label.name, name));
 
   return z.object({
     name: NAME_SCHEMAS[kind].refine(isUnique, `You already have a ${kind} with this name.`),

@@ -1,7 +1,8 @@
+import { includesName } from './labelNames';
 import { isTypeableTagName, type ParsedQuickAdd } from './quickAdd';
 import type { Tag } from './tag';
 import { PRIORITIES, type Priority } from './task';
-import { foldText, normalizeName } from './text';
+import { foldText } from './text';
 
 export type QuickAddShortcut = 'today' | 'tomorrow' | '!' | '#';
 
@@ -47,10 +48,9 @@ export function getQuickAddSuggestions(
     );
   }
   if (sigil === '#') {
-    const usedNames = parsed.tagNames.map(normalizeName);
     return tags
       .filter(({ name }) => foldText(name).startsWith(prefix) && isTypeableTagName(name))
-      .filter(({ name }) => !usedNames.includes(normalizeName(name)))
+      .filter(({ name }) => !includesName(parsed.tagNames, name))
       .slice(0, MAX_TAG_SUGGESTION_COUNT)
       .map((tag) => ({ kind: 'tag', tag, text: completeWord(tag.name) }));
   }

@@ -4,7 +4,7 @@ import type { DateFormatter } from './dateFormat';
 import { getFireTimeMs, planReminders, type ReminderOffset } from './reminders';
 import type { Task } from './task';
 
-export const REFILL_NOTICE_ID = 'refill-notice';
+const REFILL_NOTICE_ID = 'refill-notice';
 
 /** Android lists an alarm forever after a force-stop drops it. Past this delay it is dead. */
 const MAX_DELIVERY_DELAY_MS = DAY_MS;

@@ -1,6 +1,7 @@
+import { DAYS_PER_WEEK } from '@/constants/time';
+
 import type { DateFormatter } from './dateFormat';
-import { planReminders, REMINDER_OFFSETS } from './reminders';
-import type { Task } from './task';
+import { planReminders, REMINDER_OFFSETS, type ReminderSource } from './reminders';
 
 /** What keeps every reminder from being scheduled: the app's setting, the permission or an error. */
 export type ReminderBlocker = 'off' | 'denied' | 'undetermined' | 'failed';
@@ -9,13 +10,9 @@ export type ReminderStatus =
   | { kind: 'scheduled'; fireTimes: string[] }
   | { kind: 'undated' | 'done' | 'tooLate' | ReminderBlocker };
 
-type ReminderSource = Pick<Task, 'status' | 'dueAt'> & Partial<Pick<Task, 'snoozedUntil'>>;
-
-const DAYS_PER_WEEK = 7;
-
 /** Returns the reminders that `task` will still get, or the reason why it gets none. */
 export function getReminderStatus(
-  task: ReminderSource,
+  task: Omit<ReminderSource, 'id'>,
   blocker: ReminderBlocker | null,
   now: Date,
 ): ReminderStatus {

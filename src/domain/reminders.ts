@@ -14,7 +14,8 @@ export interface PlannedReminder {
   fireAt: string;
 }
 
-type ReminderSource = Pick<Task, 'id' | 'status' | 'dueAt'> & Partial<Pick<Task, 'snoozedUntil'>>;
+export type ReminderSource = Pick<Task, 'id' | 'status' | 'dueAt'> &
+  Partial<Pick<Task, 'snoozedUntil'>>;
 
 /** Returns when `task`'s reminder for `offset` fires, in the past too, or null if it has none. */
 export function getFireTimeMs(task: ReminderSource, offset: ReminderOffset): number | null {

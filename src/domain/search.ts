@@ -53,7 +53,7 @@ function mapFoldedOffsets(text: string): TextRange[] {
 }
 
 /** Returns the ranges of `text` that match one of the folded `terms`, in order. */
-export function findMatchRanges(text: string, terms: readonly string[]): TextRange[] {
+function findMatchRanges(text: string, terms: readonly string[]): TextRange[] {
   const foldedText = foldText(text);
   const presentTerms = terms.filter((term) => foldedText.includes(term));
   if (presentTerms.length === 0) return [];

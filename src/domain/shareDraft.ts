@@ -5,6 +5,7 @@ import { joinLines, parseSharedContent, type SharedContent } from './share';
 import { findList, type SharedList } from './shareList';
 import type { Subtask, Task } from './task';
 import { EMPTY_TASK_DRAFT, type TaskDraft, taskDraftSchema } from './taskDraft';
+import { findValidationError } from './text';
 import { cutText } from './textCut';
 
 /** How a list in the notes is saved: as it is, as subtasks, or as one task per item. */
@@ -98,9 +99,9 @@ export function getShareDraftErrors(draft: ShareDraft): {
 } {
   const { title, notes, tagNames } = taskDraftSchema.shape;
   return {
-    title: title.safeParse(draft.title).error?.issues[0]?.message,
-    notes: notes.safeParse(draft.notes).error?.issues[0]?.message,
-    tags: tagNames.safeParse(draft.tagNames).error?.issues[0]?.message,
+    title: findValidationError(title, draft.title),
+    notes: findValidationError(notes, draft.notes),
+    tags: findValidationError(tagNames, draft.tagNames),
   };
 }
 

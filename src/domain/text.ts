@@ -34,11 +34,9 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 /** Returns a schema for optional user text. `fieldLabel` appears in the message that users see. */
 export function createTextSchema(fieldLabel: string, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .max(maxLength, {
-      error: () => `Keep the ${fieldLabel} to ${formatCount(maxLength, 'character')} or fewer.`,
-    });
+  return z.string().max(maxLength, {
+    error: () => `Keep the ${fieldLabel} to ${formatCount(maxLength, 'character')} or fewer.`,
+  });
 }
 
 /** Returns a schema for trimmed, non-empty user text. */
@@ -50,4 +48,9 @@ export function createRequiredTextSchema(
     .string()
     .trim()
     .pipe(createTextSchema(fieldLabel, maxLength).min(1, `Enter a ${fieldLabel}.`));
+}
+
+/** Returns the message that users see when `value` fails `schema`. */
+export function findValidationError(schema: z.ZodType, value: unknown): string | undefined {
+  return schema.safeParse(value).error?.issues[0]?.message;
 }

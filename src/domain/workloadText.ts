@@ -1,6 +1,8 @@
 // The server sends kinds and figures. They are worded here, in the device's date format.
 import { parseISO } from 'date-fns/parseISO';
 
+import { DAYS_PER_WEEK } from '@/constants/time';
+
 import type { DateFormatter } from './dateFormat';
 import { formatCount } from './text';
 import type { WorkloadReport } from './workloadReport';
@@ -8,8 +10,6 @@ import type { NextTask, Recommendation, ReviewedTask } from './workloadReview';
 
 export type Reason = WorkloadReport['reasons'][number];
 
-/** Beyond this many days ahead, a weekday name is ambiguous. */
-const WEEKDAY_NAME_DAY_COUNT = 7;
 const MAX_LISTED_DAY_COUNT = 3;
 
 export const TASK_STATE_LABELS: Record<Exclude<ReviewedTask['state'], 'unchanged'>, string> = {
@@ -27,9 +27,7 @@ function describeDays(dates: string[], formatter: DateFormatter, now: Date): str
   const names = dates.map(parseReportDate).map((day) => {
     const dayOffset = formatter.getDayOffset(day, now);
     if (dayOffset === 0) return 'today';
-    return dayOffset < WEEKDAY_NAME_DAY_COUNT
-      ? formatter.formatWeekday(day)
-      : formatter.formatMonthDay(day);
+    return dayOffset < DAYS_PER_WEEK ? formatter.formatWeekday(day) : formatter.formatMonthDay(day);
   });
   const lastName = names.pop() ?? '';
   return names.length > 0 ? `${names.join(', ')} and ${lastName}` : lastName;

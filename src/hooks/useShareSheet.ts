@@ -14,10 +14,10 @@ import { findList, type SharedList } from '@/domain/shareList';
 import type { Tag } from '@/domain/tag';
 import { selectTags } from '@/store/selectors';
 import { discardShare, editShare, saveShare } from '@/store/thunks/share';
-import { getErrorMessage } from '@/store/thunks/toast';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useOpenTask } from './useOpenTask';
+import { useSaveOnce } from './useSaveOnce';
 import { useAppDispatch, useAppSelector, useRunThunk } from './useStore';
 
 interface ShareSheetModel {
@@ -42,9 +42,8 @@ export function useShareSheet({ id, contentKey, draft, isEdited }: PendingShare)
   const confirm = useConfirm();
   const openTask = useOpenTask();
   const tags = useAppSelector(selectTags);
-  const [isSaving, setIsSaving] = useState(false);
+  const { isSaving, saveError, runSave } = useSaveOnce();
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [saveError, setSaveError] = useState<string>();
 
   const duplicateQuery = useDatabaseQuery(
     useCallback(
@@ -59,13 +58,7 @@ export function useShareSheet({ id, contentKey, draft, isEdited }: PendingShare)
   async function saveDraft(): Promise<void> {
     setHasSubmitted(true);
     if (titleError ?? notesError ?? tagError) return playErrorHaptic();
-
-    setIsSaving(true);
-    setSaveError(undefined);
-    await dispatch(saveShare(id)).then(playSuccessHaptic, (error: unknown) => {
-      setSaveError(getErrorMessage(error));
-      setIsSaving(false);
-    });
+    if (await runSave(saveShare(id))) playSuccessHaptic();
   }
 
   async function requestDiscard(): Promise<boolean> {
@@ -88,7 +81,11 @@ export function useShareSheet({ id, contentKey, draft, isEdited }: PendingShare)
     list: findList(draft.notes),
     tags,
     duplicate: duplicateQuery.status === 'ready' ? duplicateQuery.data : null,
-    errors: { title: hasSubmitted ? titleError : undefined, notes: notesError, save: saveError },
+    errors: {
+      title: hasSubmitted ? titleError : undefined,
+      notes: notesError,
+      save: saveError ?? undefined,
+    },
     isSaving,
     // The draft in memory is what gets saved, and a storage failure is reported then.
     editDraft: (fields) => void dispatch(editShare(id, fields)).catch(() => undefined),

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { findCompletionHistory } from '@/db/repositories/completionHistory';
 import type { Session } from '@/db/database';
 import { findStoredTaskIds } from '@/db/repositories/taskQueries';
+import { toggleValue } from '@/domain/boardColumns';
 import { describePace, getPace } from '@/domain/pace';
 import { formatCount } from '@/domain/text';
 import type { RiskLevel } from '@/domain/workloadReport';
@@ -77,10 +78,7 @@ export function useWorkloadReview(analysis: WorkloadAnalysis): WorkloadReviewMod
     selectedTaskIds: selectedMoves.map(({ task }) => task.id),
     levelAfterMoves: getLevelAfterMoves(report, review, selectedMoves.length),
     isApplying,
-    toggleMove: (taskId) =>
-      setDeselectedIds((ids) =>
-        ids.includes(taskId) ? ids.filter((id) => id !== taskId) : [...ids, taskId],
-      ),
+    toggleMove: (taskId) => setDeselectedIds((ids) => toggleValue(ids, taskId)),
     applyMoves,
   };
 }

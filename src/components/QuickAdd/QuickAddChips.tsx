@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
 import { Chip, type ChipProps, ChipRow, PRIORITY_COLORS, PRIORITY_LABELS } from '@/components/ui';
+import { isSameName } from '@/domain/labelNames';
 import type { ParsedQuickAdd, QuickAddToken } from '@/domain/quickAdd';
 import type { QuickAddShortcut, QuickAddSuggestion } from '@/domain/quickAddSuggestions';
 import type { Tag } from '@/domain/tag';
 import type { Priority } from '@/domain/task';
-import { normalizeName } from '@/domain/text';
 
 const SHORTCUT_CHIPS: Record<QuickAddShortcut, ChipProps> = {
   today: { label: 'Today', 'aria-label': 'Due today' },
@@ -26,7 +26,7 @@ function getSuggestionChip(suggestion: QuickAddSuggestion): ChipProps {
 }
 
 function getTagChip(name: string, tags: readonly Tag[]): ChipProps {
-  const tag = tags.find((candidate) => normalizeName(candidate.name) === normalizeName(name));
+  const tag = tags.find((candidate) => isSameName(candidate.name, name));
   return tag ? { label: tag.name, dotColor: tag.color } : { label: name, icon: 'pricetag-outline' };
 }
 

@@ -11,6 +11,7 @@ import {
   StatusIcon,
   Text,
 } from '@/components/ui';
+import { isOverdue } from '@/domain/dueDate';
 import { describeMatch, type SearchExcerpt } from '@/domain/search';
 import type { Tag } from '@/domain/tag';
 import type { Task } from '@/domain/task';
@@ -42,9 +43,9 @@ export function SearchResultRow({ task, tags, terms, onPress }: SearchResultRowP
     hiddenTagCount,
   } = describeMatch(task, tags, terms);
 
-  const isOverdue = task.status !== 'done' && task.dueAt !== null && new Date(task.dueAt) < now;
+  const isTaskOverdue = isOverdue(task, now);
   const dueLabel =
-    task.dueAt && `${isOverdue ? 'Overdue' : 'Due'} ${formatDueDate(task.dueAt, now)}`;
+    task.dueAt && `${isTaskOverdue ? 'Overdue' : 'Due'} ${formatDueDate(task.dueAt, now)}`;
   const dateLabel = task.completedAt ? formatRelativeDate(task.completedAt, now) : dueLabel;
   const excerptLabel =
     excerpt &&
@@ -85,7 +86,7 @@ export function SearchResultRow({ task, tags, terms, onPress }: SearchResultRowP
           <Text variant="caption" color="textSecondary">
             {STATUS_LABELS[task.status]}
             {dateLabel && ' · '}
-            <Text variant="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
+            <Text variant="caption" color={isTaskOverdue ? 'danger' : 'textSecondary'}>
               {dateLabel}
             </Text>
           </Text>
