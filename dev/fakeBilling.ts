@@ -6,8 +6,7 @@ import type { SubscriptionPlan } from '@/domain/subscriptionProducts';
 import type { Billing, Receipt } from '@/services/billing';
 import type { SecureStorage } from '@/services/secureStorage';
 
-export const PURCHASE_OUTCOMES = ['success', 'cancel', 'failure', 'pending'] as const;
-export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
+export type PurchaseOutcome = 'success' | 'cancel' | 'failure' | 'pending';
 
 export interface FakeBilling extends Billing {
   /** What the next `purchase` does. */

@@ -4,7 +4,7 @@ import { generateBoard } from './sampleData/generatedBoard';
 import { createLongestBoard } from './sampleData/longestBoard';
 import { createSampleBoard } from './sampleData/sampleBoard';
 
-export { createLongestBoard, createSampleBoard, generateBoard, type BoardData };
+export { createSampleBoard, generateBoard, type BoardData };
 
 /** A named board, or the task count of a generated one. */
 export type BoardChoice = 'empty' | 'sample' | 'busy' | 'longest' | number;

@@ -14,7 +14,7 @@ export interface TestOptions extends Partial<Labels> {
   services?: TestServices;
 }
 
-export interface StoreInspector {
+interface StoreInspector {
   /** Resolves once no database operation or reminder reconciliation is queued. */
   waitForIdle(): Promise<void>;
   /** Reads SQLite, not Redux. */

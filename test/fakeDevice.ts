@@ -1,6 +1,6 @@
 import type { Device } from '@/services/device';
 
-export interface DeviceSettings {
+interface DeviceSettings {
   locale: string;
   uses24HourClock: boolean;
   /** Null reports the time zone of the process. */

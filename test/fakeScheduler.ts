@@ -8,12 +8,12 @@ import {
 
 const ANDROID_ALARM_LIMIT = 500;
 
-export interface FakeNotification extends NotificationContent {
+interface FakeNotification extends NotificationContent {
   taskId: string | null;
   fireAt: string;
 }
 
-export interface SchedulerCall {
+interface SchedulerCall {
   method: 'schedule' | 'cancel' | 'cancelAll' | 'requestPermission' | 'requestExactAlarms';
   /** The notification identifier, for `schedule` and `cancel`. */
   id?: string;

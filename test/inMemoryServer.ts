@@ -24,7 +24,7 @@ export interface CannedResponse {
   waitFor?: Promise<unknown>;
 }
 
-export interface RecordedRequest {
+interface RecordedRequest {
   path: string;
   headers: Record<string, unknown>;
   /** The parsed JSON, or the FormData of an upload. */

@@ -23,7 +23,7 @@ import {
 } from './responseSchemas';
 import { createSession } from './session';
 
-export type CrashReport = ServerSchemas['CrashReportRequest'];
+type CrashReport = ServerSchemas['CrashReportRequest'];
 
 /** The device's IANA time zone and current time, against which relative dates are resolved. */
 export interface DeviceClock {

@@ -104,7 +104,7 @@ export const FONTS = {
 
 export type FontWeight = keyof typeof FONTS;
 
-export const TYPOGRAPHY = {
+const TYPOGRAPHY = {
   largeTitle: { fontFamily: FONTS.extrabold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
   title: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   prompt: { fontFamily: FONTS.medium, fontSize: 17, lineHeight: 24, letterSpacing: -0.2 },

@@ -10,7 +10,7 @@ import { runTransaction } from './transaction';
 /** What a repository function queries through. Valid only inside the operation that received it. */
 export type Session = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
-export type Transact = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+type Transact = <Result>(operation: () => Promise<Result>) => Promise<Result>;
 
 /**
  * One connection behind one queue. Reads wait in the queue too, so they never see uncommitted rows.

@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
-import { type TextInputInstance, View } from 'react-native';
+import { type TextInputInstance } from 'react-native';
 
-import { IconButton, TextField } from '@/components/ui';
+import { HeaderRow, IconButton, TextField } from '@/components/ui';
 import { MAX_SEARCH_QUERY_LENGTH } from '@/domain/search';
 import { createStyleHook } from '@/theme';
 
@@ -21,7 +21,7 @@ export function SearchHeader({ query, onChangeQuery, onBack }: SearchHeaderProps
   }
 
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />
       <TextField
         ref={inputRef}
@@ -50,17 +50,10 @@ export function SearchHeader({ query, onChangeQuery, onBack }: SearchHeaderProps
           )
         }
       />
-    </View>
+    </HeaderRow>
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+const useStyles = createStyleHook(() => ({
   field: { flex: 1 },
 }));

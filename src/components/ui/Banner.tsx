@@ -27,7 +27,6 @@ interface BannerProps {
   /** Adds a button labelled "Dismiss". */
   onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 /** An inline notice that stays until its cause is gone: offline, denied, failed. */
@@ -39,14 +38,13 @@ export function Banner({
   action,
   onDismiss,
   style,
-  testID,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONE_COLORS[tone];
 
   return (
-    <View testID={testID} style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <View style={styles.icon}>
         <Icon name={icon} size={18} color={foreground} />
       </View>

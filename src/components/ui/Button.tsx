@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
 import { Text } from './Text';
 
-export interface ButtonProps extends Omit<PressableScaleProps, 'children' | 'disabled'> {
+interface ButtonProps extends Omit<PressableScaleProps, 'children' | 'disabled'> {
   label: string;
   variant?: ButtonVariant;
   /** `large`: a screen's main action. `medium`: inside a card. `small`: a pill in a row or header. */

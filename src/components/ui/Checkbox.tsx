@@ -15,18 +15,16 @@ interface CheckboxProps {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** A check box centred in a 44-point target. */
-export function Checkbox({ label, isChecked, onChange, isDisabled }: CheckboxProps): ReactNode {
+export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNode {
   const styles = useStyles();
   return (
     <PressableScale
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      disabled={isDisabled}
       pressedScale={0.88}
       onPress={() => {
         playSelectionHaptic();

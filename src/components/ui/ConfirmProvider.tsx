@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
 
-export type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm | null>(null);
 

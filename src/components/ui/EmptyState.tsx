@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyleHook } from '@/theme';
 
@@ -24,8 +24,6 @@ interface EmptyStateProps {
   message?: string;
   action?: EmptyStateAction;
   secondaryAction?: EmptyStateAction;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 /** Fills the free space with why there is no content and what to do next. Also for errors. */
@@ -35,13 +33,11 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
-  style,
-  testID,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
-    <View testID={testID} style={[styles.container, style]}>
+    <View style={styles.container}>
       {illustration && fontScale < TEXT_ONLY_FONT_SCALE && <Illustration name={illustration} />}
       <View style={styles.texts}>
         <Text role="heading" variant="headline" align="center">

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { createStyleHook, useTheme, type ColorName, type Theme } from '@/theme';
+import type { Colors } from '@/constants/theme';
+import { createStyleHook, useTheme, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-
-type Colors = Theme['colors'];
 
 function drawTask(colors: Colors): ReactNode {
   return (

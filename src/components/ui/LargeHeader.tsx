@@ -3,21 +3,20 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '@/theme';
 
+import { HeaderRow } from './HeaderRow';
 import { Text } from './Text';
 
 interface LargeHeaderProps {
   title: string;
   /** The line under the title: a string, or strings mixed with `<Text variant="label">`. */
   status?: ReactNode;
-  /** Buttons at the end of the header. */
-  actions?: ReactNode;
 }
 
 /** The header of a tab, for `Screen`'s `header`. */
-export function LargeHeader({ title, status, actions }: LargeHeaderProps): ReactNode {
+export function LargeHeader({ title, status }: LargeHeaderProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <View style={styles.texts}>
         <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
           {title}
@@ -28,18 +27,10 @@ export function LargeHeader({ title, status, actions }: LargeHeaderProps): React
           </Text>
         )}
       </View>
-      {actions}
-    </View>
+    </HeaderRow>
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+const useStyles = createStyleHook(() => ({
   texts: { flex: 1 },
 }));

@@ -6,7 +6,7 @@ import { ListGroup } from './ListGroup';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 
-export interface SheetOption extends Pick<
+interface SheetOption extends Pick<
   ListRowProps,
   'subtitle' | 'value' | 'icon' | 'iconColor' | 'leading' | 'tone' | 'isDisabled'
 > {

@@ -20,10 +20,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Main actions, fixed at the bottom and lifted above the keyboard. */
   footer?: ReactNode;
-  /** Scrolls the content and keeps the focused input visible. Leave off around a list. */
+  /** Pads and scrolls the content, and keeps the focused input visible. Leave off around a list. */
   isScrollable?: boolean;
-  /** Pads the content by 16 points and spaces its children. Defaults to `isScrollable`. */
-  isPadded?: boolean;
   /** Removes the maximum width that centres content on a tablet. */
   isFullWidth?: boolean;
   /** Pass false when a screen that does not scroll has no input of its own. */
@@ -43,7 +41,6 @@ export function Screen({
   header,
   footer,
   isScrollable = false,
-  isPadded = isScrollable,
   isFullWidth = false,
   isKeyboardAvoiding = true,
   background,
@@ -61,7 +58,7 @@ export function Screen({
   // A tab bar already covers the bottom safe area.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const widthStyle = !isFullWidth && styles.limitedWidth;
-  const bodyStyle = [styles.body, widthStyle, isPadded && styles.padded, contentStyle];
+  const bodyStyle = [styles.body, widthStyle, isScrollable && styles.padded, contentStyle];
   const bodyInsetStyle = { paddingBottom: footer ? 0 : bottomInset };
 
   const footerView = !!footer && (

@@ -44,23 +44,16 @@ export function SectionHeader({
 }
 
 interface SectionProps extends SectionHeaderProps {
-  /** A grey note under the content. */
-  footnote?: string;
   children: ReactNode;
 }
 
 /** A `SectionHeader` with its content. */
-export function Section({ footnote, children, ...headerProps }: SectionProps): ReactNode {
+export function Section({ children, ...headerProps }: SectionProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.section}>
       <SectionHeader {...headerProps} />
       {children}
-      {footnote !== undefined && (
-        <Text variant="caption" color="textSecondary">
-          {footnote}
-        </Text>
-      )}
     </View>
   );
 }

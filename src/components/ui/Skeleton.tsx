@@ -39,11 +39,10 @@ interface LoadingStateProps {
   label: string;
   /** `Skeleton` blocks. Defaults to three panels. */
   children?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Pulses its skeletons and presents them to screen readers as one `progressbar`. */
-export function LoadingState({ label, children, style }: LoadingStateProps): ReactNode {
+export function LoadingState({ label, children }: LoadingStateProps): ReactNode {
   const styles = useStyles();
   const opacity = useSharedValue(0.9);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -58,7 +57,7 @@ export function LoadingState({ label, children, style }: LoadingStateProps): Rea
       role="progressbar"
       aria-label={label}
       aria-busy
-      style={[styles.container, style, pulseStyle]}
+      style={[styles.container, pulseStyle]}
     >
       {children ??
         [0, 1, 2].map((index) => <Skeleton key={index} height={72} radius={RADIUS.panel} />)}

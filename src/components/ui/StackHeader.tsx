@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '@/theme';
 
+import { HeaderRow } from './HeaderRow';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -30,7 +31,7 @@ export function StackHeader({
 }: StackHeaderProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <View style={styles.side}>
         <IconButton {...BACK_BUTTONS[backVariant]} onPress={() => onBack()} />
       </View>
@@ -42,18 +43,11 @@ export function StackHeader({
       <View style={[styles.side, styles.actions, title === undefined && styles.wideActions]}>
         {actions}
       </View>
-    </View>
+    </HeaderRow>
   );
 }
 
 const useStyles = createStyleHook(({ sizes, spacing }) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', minWidth: sizes.touchTarget },
   actions: { alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
   wideActions: { flexBasis: 'auto' },

@@ -33,7 +33,6 @@ export function PriorityBadge({ priority }: { priority: Priority }): ReactNode {
 interface PriorityControlProps {
   value: Priority;
   onChange: (priority: Priority) => void;
-  isDisabled?: boolean;
 }
 
 /** A segmented choice of the three priorities, labelled "Priority". */

@@ -8,7 +8,7 @@ import type { TextColor } from './Text';
 
 export { STATUS_LABELS };
 
-export const STATUS_COLORS: Record<TaskStatus, TextColor> = {
+const STATUS_COLORS: Record<TaskStatus, TextColor> = {
   todo: 'textSecondary',
   in_progress: 'primary',
   blocked: 'danger',
@@ -36,7 +36,6 @@ export function StatusIcon({
 interface StatusControlProps {
   value: TaskStatus;
   onChange: (status: TaskStatus) => void;
-  isDisabled?: boolean;
 }
 
 /** A segmented choice of the four statuses, labelled "Status". */

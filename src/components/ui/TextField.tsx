@@ -19,7 +19,7 @@ interface FieldMessageProps {
   characterCount?: number;
 }
 
-export interface TextFieldProps extends TextInputProps, FieldMessageProps {
+interface TextFieldProps extends TextInputProps, FieldMessageProps {
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   icon?: IconName;

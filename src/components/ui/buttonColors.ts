@@ -3,7 +3,7 @@ import type { ColorName } from '@/theme';
 import type { TextColor } from './Text';
 
 export type ButtonVariant =
-  'primary' | 'tinted' | 'secondary' | 'plain' | 'danger' | 'dangerTinted' | 'dangerPlain';
+  'primary' | 'tinted' | 'secondary' | 'plain' | 'danger' | 'dangerTinted';
 
 export const BUTTON_COLORS: Record<
   ButtonVariant,
@@ -15,5 +15,4 @@ export const BUTTON_COLORS: Record<
   plain: { foreground: 'primary' },
   danger: { foreground: 'onPrimary', background: 'danger' },
   dangerTinted: { foreground: 'danger', background: 'dangerTint' },
-  dangerPlain: { foreground: 'danger' },
 };

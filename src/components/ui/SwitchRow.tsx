@@ -6,58 +6,27 @@ import { createStyleHook, FADE, FIRM_SPRING } from '@/theme';
 
 import { playSelectionHaptic } from './haptics';
 import { ListRow, type ListRowProps } from './ListRow';
-import { PressableScale, type PressableScaleProps } from './PressableScale';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 2;
 
-interface SwitchProps {
-  /** The accessibility label. */
-  label: string;
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
-
-function getSwitchProps(
-  isOn: boolean,
-  onChange: (isOn: boolean) => void,
-): Pick<PressableScaleProps, 'role' | 'aria-checked'> & { onPress: () => void } {
-  return {
-    role: 'switch',
-    'aria-checked': isOn,
-    onPress: () => {
-      playSelectionHaptic();
-      onChange(!isOn);
-    },
-  };
-}
-
-/** An on/off control by itself. In a `ListGroup`, use `SwitchRow`. */
-export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <PressableScale
-      {...getSwitchProps(isOn, onChange)}
-      aria-label={label}
-      disabled={isDisabled}
-      style={styles.target}
-    >
-      <SwitchTrack isOn={isOn} />
-    </PressableScale>
-  );
-}
-
-type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> &
-  Omit<SwitchProps, 'label'>;
 
 /** A `ListRow` that is one switch from edge to edge, labelled by its `title`. */
 export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNode {
   return (
     <ListRow
       {...props}
-      {...getSwitchProps(isOn, onChange)}
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => {
+        playSelectionHaptic();
+        onChange(!isOn);
+      }}
       trailing={<SwitchTrack isOn={isOn} />}
     />
   );
@@ -78,8 +47,7 @@ function SwitchTrack({ isOn }: { isOn: boolean }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ colors, radius, shadows, sizes }) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+const useStyles = createStyleHook(({ colors, radius, shadows }) => ({
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + TRACK_PADDING * 2,
     padding: TRACK_PADDING,
