@@ -112,9 +112,13 @@ describe('pending', () => {
     const response = Promise.withResolvers<void>();
     app.server.enqueue('/ai/run', { waitFor: response.promise });
     await sendPrompt(PROMPT);
+    await app.navigate('Tabs', { screen: 'Board' });
+    await act(async () => response.resolve());
+    await screen.findByText('The assistant has answered');
+    await app.navigate('Tabs', { screen: 'Assistant' });
     await fireEvent.changeText(getPromptInput(), 'renew the passport');
 
-    await act(async () => response.resolve());
+    await pressButton('Review');
     await waitForRoute(app, 'PlanReview');
 
     const input = screen.getByLabelText('Request', { includeHiddenElements: true });

@@ -247,7 +247,7 @@ describe('delivery', () => {
 
   it('creates no silent second task from a replay, and still saves the link on purpose', async () => {
     const firstLaunch = await launchWithShare(PAGE);
-    await pressControl(firstLaunch, 'Save task');
+    await pressControl(firstLaunch, 'button', 'Save task');
 
     const app = await firstLaunch.restart();
     await sendShare(app, { ...PAGE, isFromLaunch: true });
