@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import {
   AccessibilityInfo,
   Appearance,
@@ -7,6 +7,7 @@ import {
   StyleSheet,
   Text,
   TextInput,
+  type TextInputProps,
   type TextProps,
 } from 'react-native';
 
@@ -23,6 +24,26 @@ export function setScreenReaderEnabled(isEnabled: boolean): void {
   AccessibilityInfo.isScreenReaderEnabled = async () => isEnabled;
 }
 
+/** `Text` and `TextInput` are `forwardRef` objects in react-native-web. */
+function transformProps<Props>(component: unknown, transform: (props: Props) => Props): void {
+  const forwardRef = component as { render(props: Props, ref: unknown): ReactNode };
+  const { render } = forwardRef;
+  forwardRef.render = (props, ref) => render(transform(props), ref);
+}
+
+/** Makes the Enter key follow `submitBehavior`, which react-native-web ignores. */
+function applySubmitBehavior(props: TextInputProps): TextInputProps {
+  const { submitBehavior = 'newline', onSubmitEditing } = props;
+  if (submitBehavior === 'newline') return props;
+  const onKeyPress = (event: KeyboardEvent<HTMLElement>): void => {
+    if (event.key !== 'Enter' || event.nativeEvent.isComposing) return;
+    event.preventDefault();
+    onSubmitEditing?.(event as never);
+    if (submitBehavior === 'blurAndSubmit') event.currentTarget.blur();
+  };
+  return { ...props, onKeyPress: onKeyPress as never };
+}
+
 /** Adds the React Native APIs that the app calls and react-native-web lacks. */
 export function emulateNativeApis(): void {
   Object.assign(Appearance, { setColorScheme: () => {} });
@@ -31,6 +52,7 @@ export function emulateNativeApis(): void {
     sendAccessibilityEvent: () => {},
   });
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  transformProps(TextInput, applySubmitBehavior);
   // react-native-web always reports a screen reader.
   setScreenReaderEnabled(false);
 
@@ -55,10 +77,7 @@ export function emulateFontScale(fontScale: number): void {
   applyToDimensions();
   Dimensions.addEventListener('change', applyToDimensions);
 
-  // Both are `forwardRef` objects in react-native-web.
-  type ForwardRef = { render(props: TextProps, ref: unknown): ReactNode };
-  for (const component of [Text, TextInput] as unknown as ForwardRef[]) {
-    const { render } = component;
-    component.render = (props, ref) => render(scaleTextProps(props, fontScale), ref);
+  for (const component of [Text, TextInput]) {
+    transformProps<TextProps>(component, (props) => scaleTextProps(props, fontScale));
   }
 }

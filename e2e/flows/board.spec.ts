@@ -144,6 +144,17 @@ test('a tap opens Task Detail, also while the drag hint shows', async ({ app, pa
     .toBe('TaskDetail');
 });
 
+test('the drag hint covers no card on a small screen', async ({ app, page }) => {
+  await app.open({ board: createCards(3), size: 'small' });
+  await app.dev.evaluate((dev) =>
+    dev.store.dispatch({ type: 'settings/setSettings', payload: { hasSeenDragHint: false } }),
+  );
+
+  const hintBox = (await page.getByText(/^Hold a card/).boundingBox())!;
+  const cardBox = (await getCard(page, 'todo', 'Card 3').boundingBox())!;
+  expect(hintBox.y).toBeGreaterThan(cardBox.y + cardBox.height);
+});
+
 test('a cancelled touch returns the card and writes nothing', async ({ app, page, touch }) => {
   await app.open({ board: createCards(3) });
   await touch.hold(getCard(page, 'todo', 'Card 1'));

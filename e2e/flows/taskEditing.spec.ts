@@ -89,6 +89,15 @@ test.describe('subtasks', () => {
     await expect(getSubtaskTitles(page).nth(1)).toHaveText('Build the charts');
   });
 
+  test('adds two in a row with Return', async ({ page }) => {
+    await getTextbox(page, 'Add subtask').tap();
+    await page.keyboard.type('Print\n');
+    await expect(getSubtaskTitles(page)).toHaveCount(6);
+    await page.keyboard.type('Archive\n');
+
+    await expect(getSubtaskTitles(page).nth(6)).toHaveText('Archive');
+  });
+
   test('renames one and adds another', async ({ page }) => {
     await getButton(page, 'Rename Build the charts').tap();
     await getTextbox(page, 'Subtask title').fill('Chart churn');

@@ -49,3 +49,20 @@ test('sliding away cancels the recording', async ({ app, page, touch }) => {
   expect(await app.dev.evaluate((dev) => dev.recorder.getFileCount())).toBe(0);
   expect(await app.dev.evaluate((dev) => dev.store.getState().assistant.history)).toEqual([]);
 });
+
+test('"Type instead" focuses the prompt box', async ({ page }) => {
+  await page.getByRole('button', { name: 'Type instead' }).tap();
+  await expect(page.getByRole('textbox', { name: 'Request' })).toBeFocused();
+});
+
+test('the toast of one card leaves the next card uncovered', async ({ app, page, touch }) => {
+  await speakPhrase({ app, page, touch }, VOICE_PHRASES['Two tasks']);
+  await speakPhrase({ app, page, touch }, VOICE_PHRASES['Mark done']);
+  await speakPhrase({ app, page, touch }, VOICE_PHRASES.Reschedule);
+  await page.getByRole('button', { name: 'Update task: Send the monthly invoice' }).tap();
+
+  const nextButton = page.getByRole('button', { name: /^Update task: Call the dentist/ });
+  const toastBox = (await page.getByTestId('toast').boundingBox())!;
+  const buttonBox = (await nextButton.boundingBox())!;
+  expect(buttonBox.y + buttonBox.height).toBeLessThanOrEqual(toastBox.y);
+});

@@ -10,11 +10,12 @@ import { getQuickAddSuggestions, type QuickAddSuggestion } from '@/domain/quickA
 import type { Tag } from '@/domain/tag';
 import { STATUS_LABELS, type TaskStatus } from '@/domain/task';
 import { EMPTY_TASK_DRAFT, type TaskDraft, taskDraftSchema } from '@/domain/taskDraft';
+import { appendFilterNotice } from '@/store/filterNotice';
 import { selectTags } from '@/store/selectors';
 import { createTasks } from '@/store/thunks/tasks';
 import { getErrorMessage } from '@/store/thunks/toast';
 
-import { useAppDispatch, useAppSelector } from './useStore';
+import { useAppDispatch, useAppSelector, useAppStore } from './useStore';
 
 interface ComposerDraft {
   /** Chosen before saving, so that a double tap creates one task. */
@@ -50,6 +51,7 @@ function createComposerDraft(): ComposerDraft {
 /** The typed text outlives a closing, so an accidental tap on the backdrop loses nothing. */
 export function useQuickAdd(initialStatus: TaskStatus, onClose: () => void): QuickAddModel {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const navigation = useNavigation();
   const { device } = useServices();
   const now = useNow();
@@ -77,9 +79,14 @@ export function useQuickAdd(initialStatus: TaskStatus, onClose: () => void): Qui
     // The field is cleared first, so that the next task can be typed during the write.
     setComposerDraft(createComposerDraft());
     try {
-      await dispatch(createTasks([{ id: taskId, source: 'manual', draft }]));
+      const changes = await dispatch(createTasks([{ id: taskId, source: 'manual', draft }]));
+      const summary = appendFilterNotice(
+        `Added to ${STATUS_LABELS[status]}`,
+        changes,
+        store.getState(),
+      );
       playSuccessHaptic();
-      setFeedback({ tone: 'success', message: `Added to ${STATUS_LABELS[status]}: ${title}` });
+      setFeedback({ tone: 'success', message: `${summary}: ${title}` });
     } catch (writeError) {
       setComposerDraft((next) => ({ ...composerDraft, text: `${text} ${next.text}`.trimEnd() }));
       reportError(writeError);

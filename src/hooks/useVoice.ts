@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { v4 as createId } from 'uuid';
 
 import { useServices } from '@/components/App/ServicesContext';
 import { useNow } from '@/components/Clock/ClockContext';
@@ -37,6 +38,7 @@ interface Voice {
   dismissEntry(entryId: string): void;
   openTask(taskId: string): void;
   openSystemSettings(): void;
+  switchToTyping(): void;
   close(): void;
 }
 
@@ -114,6 +116,10 @@ export function useVoice(): Voice {
     dismissEntry: (entryId) => updateEntry(entryId, 'dismissed'),
     openTask,
     openSystemSettings: () => void device.openSystemSettings(),
+    switchToTyping: () => {
+      const params = { focusRequestId: createId() };
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assistant', params }));
+    },
     close: () => navigation.goBack(),
   };
 }

@@ -8,7 +8,8 @@ import type { AssistantRouteParams } from './assistantRoutes';
 export type TabParamList = {
   Board: undefined;
   Analytics: undefined;
-  Assistant: undefined;
+  /** A new `focusRequestId` focuses the prompt box. */
+  Assistant: { focusRequestId: string } | undefined;
   Settings: undefined;
 };
 

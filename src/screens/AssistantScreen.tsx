@@ -18,7 +18,9 @@ import {
 } from '@/components/ui';
 import { formatCount } from '@/domain/text';
 import { useAssistant } from '@/hooks/useAssistant';
+import { usePromptFocus } from '@/hooks/usePromptFocus';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectResetCount } from '@/store/selectors';
 
 import { PremiumGate } from './PremiumGate';
 
@@ -29,7 +31,7 @@ const SCROLL_PROPS = {
 
 export function AssistantScreen(): ReactNode {
   // Deleting all data remounts the tab, which drops its prompt and any pending request.
-  const resetCount = useAppSelector((state) => state.assistant.resetCount);
+  const resetCount = useAppSelector(selectResetCount);
   return <AssistantTab key={resetCount} />;
 }
 
@@ -37,6 +39,7 @@ export function AssistantScreen(): ReactNode {
 function AssistantTab(): ReactNode {
   const scrollRef = useRef<ScreenScrollView>(null);
   const assistant = useAssistant(scrollRef);
+  const inputRef = usePromptFocus();
   const { mode, prompt, request, history, unopenedProposal } = assistant;
   const isPending = request.status === 'pending';
 
@@ -56,6 +59,7 @@ function AssistantTab(): ReactNode {
           onChange={assistant.setMode}
         />
         <PromptBox
+          inputRef={inputRef}
           mode={mode}
           prompt={prompt}
           error={assistant.promptError}

@@ -86,6 +86,7 @@ export function BoardScreen(): ReactNode {
         onClose={board.closeOverlay}
       />
       <QuickAddComposer
+        key={board.resetCount}
         isOpen={overlay === 'quickAdd'}
         status={overlayStatus}
         onClose={board.closeOverlay}

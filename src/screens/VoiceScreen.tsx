@@ -36,7 +36,7 @@ function VoiceMode(): ReactNode {
       onBack={voice.close}
       actions={
         permission !== 'denied' && (
-          <IconButton icon="keypad" label="Type instead" onPress={voice.close} />
+          <IconButton icon="keypad" label="Type instead" onPress={voice.switchToTyping} />
         )
       }
     />
@@ -50,7 +50,7 @@ function VoiceMode(): ReactNode {
           title="The microphone is off"
           message="Voice Mode needs the microphone, and only listens while you hold the button. Allow it in your phone’s settings, or type your request."
           action={{ label: 'Open settings', onPress: voice.openSystemSettings }}
-          secondaryAction={{ label: 'Type instead', onPress: voice.close }}
+          secondaryAction={{ label: 'Type instead', onPress: voice.switchToTyping }}
         />
       </Screen>
     );

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { type TextInputInstance, View } from 'react-native';
 
 import { FieldMessage, Icon, IconButton, Text, TextInput } from '@/components/ui';
 import { MAX_PROMPT_LENGTH, type PromptMode } from '@/domain/aiRequest';
@@ -11,6 +11,7 @@ import { MODE_CONTENT } from './modes';
 export const PROMPT_BOX_CLEARANCE = 148;
 
 interface PromptBoxProps {
+  inputRef: Ref<TextInputInstance>;
   mode: PromptMode;
   prompt: string;
   error: string | undefined;
@@ -22,6 +23,7 @@ interface PromptBoxProps {
 }
 
 export function PromptBox({
+  inputRef,
   mode,
   prompt,
   error,
@@ -39,6 +41,7 @@ export function PromptBox({
     <View style={styles.container}>
       <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
         <TextInput
+          ref={inputRef}
           multiline
           label="Request"
           variant="prompt"

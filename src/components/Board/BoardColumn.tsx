@@ -128,6 +128,9 @@ export function BoardColumn({
             renderItem={({ item }) => <CardButton {...getCardContent(item)} actions={actions} />}
             CellRendererComponent={CardCell}
             ListHeaderComponent={DropPlaceholder}
+            ListFooterComponent={
+              hasDragHint && !isDragging ? <DragHint onDismiss={actions.dismissDragHint} /> : null
+            }
             drawDistance={isInView ? DRAW_DISTANCE : 0}
             maxItemsInRecyclePool={MAX_SPARE_CELL_COUNT}
             maintainVisibleContentPosition={UNPINNED_CONTENT}
@@ -139,9 +142,6 @@ export function BoardColumn({
             showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.listContent}
           />
-          {hasDragHint && !isDragging && (
-            <DragHint viewport={viewport} onDismiss={actions.dismissDragHint} />
-          )}
           {board.layout.isPaged && (
             <LinearGradient
               colors={[applyOpacity(colors.column, 0), colors.column]}

@@ -8,7 +8,7 @@ import { MOTION } from '@/constants/theme';
 import { STATUS_LABELS, TASK_STATUSES } from '@/domain/task';
 
 import type { CardActions } from './cardActions';
-import { type CardContent, getCardDescription, getCardDueDate } from './cardContent';
+import { type CardContent, getCardDates, getCardDescription } from './cardContent';
 import { TaskCard } from './TaskCard';
 
 /** Keeps a card from dimming under a finger that is starting to scroll. */
@@ -20,7 +20,7 @@ interface CardButtonProps extends CardContent {
 
 function CardButtonBase({ actions, ...content }: CardButtonProps): ReactNode {
   const { id, title, status } = content.task;
-  const dueDate = getCardDueDate(content.task, useNow(), useDateFormatter());
+  const dates = getCardDates(content.task, useNow(), useDateFormatter());
 
   const commands = [
     { name: 'moveUp', label: 'Move up', run: () => actions.stepCard(id, -1) },
@@ -39,7 +39,7 @@ function CardButtonBase({ actions, ...content }: CardButtonProps): ReactNode {
     <PressableScale
       testID="task-card"
       aria-label={title}
-      aria-valuetext={getCardDescription(content, dueDate)}
+      aria-valuetext={getCardDescription(content, dates)}
       accessibilityActions={commands.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={runCommand}
       unstable_pressDelay={PRESS_DELAY_MS}
@@ -48,7 +48,7 @@ function CardButtonBase({ actions, ...content }: CardButtonProps): ReactNode {
       delayLongPress={MOTION.longPressMs - PRESS_DELAY_MS}
       onLongPress={() => undefined}
     >
-      <TaskCard {...content} dueDate={dueDate} />
+      <TaskCard {...content} {...dates} />
     </PressableScale>
   );
 }

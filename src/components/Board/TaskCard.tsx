@@ -15,14 +15,13 @@ import {
 import { countDoneSubtasks, type Task } from '@/domain/task';
 import { createStyleHook } from '@/theme';
 
-import { type CardContent, type CardDueDate, getDisplayedTags } from './cardContent';
+import { type CardContent, type CardDates, getDisplayedTags } from './cardContent';
 
 const MAX_TITLE_LINE_COUNT = 3;
 
 const DUE_COLORS = { overdue: 'danger', today: 'warning' } as const;
 
-interface TaskCardProps extends CardContent {
-  dueDate: CardDueDate | null;
+interface TaskCardProps extends CardContent, CardDates {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +31,7 @@ export function TaskCard({
   tags,
   openDependencyCount,
   dueDate,
+  completionText,
   style,
 }: TaskCardProps): ReactNode {
   const styles = useStyles();
@@ -39,7 +39,7 @@ export function TaskCard({
   const displayedTags = getDisplayedTags(tags);
   const hiddenTagCount = tags.length - displayedTags.length;
   const hasSubtasks = task.subtasks.length > 0;
-  const hasFooter = dueDate !== null || openDependencyCount > 0 || hasSubtasks;
+  const hasFooter = isDone || dueDate !== null || openDependencyCount > 0 || hasSubtasks;
 
   return (
     <View style={[styles.card, style]}>
@@ -64,6 +64,7 @@ export function TaskCard({
       </View>
       {hasFooter && (
         <View style={styles.footer}>
+          {completionText && <Detail icon="checkmark" text={completionText} />}
           {dueDate && (
             <Detail
               icon={dueDate.state === 'overdue' ? 'alert-circle' : 'calendar-clear-outline'}

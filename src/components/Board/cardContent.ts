@@ -15,20 +15,38 @@ export interface CardContent {
   openDependencyCount: number;
 }
 
-export interface CardDueDate {
+interface CardDueDate {
   text: string;
   state: DueFilter | null;
 }
 
-export function getCardDueDate(
-  task: Task,
-  now: Date,
-  dateFormatter: DateFormatter,
-): CardDueDate | null {
+export interface CardDates {
+  dueDate: CardDueDate | null;
+  /** "Completed today" or "Completed Fri, Jan 8". */
+  completionText: string | null;
+}
+
+function getCardDueDate(task: Task, now: Date, dateFormatter: DateFormatter): CardDueDate | null {
   if (task.dueAt === null) return null;
   return {
     text: dateFormatter.formatDueDate(task.dueAt, now),
     state: createDueClassifier(now)(task),
+  };
+}
+
+function formatCompletionDay(completedAt: string, now: Date, dateFormatter: DateFormatter): string {
+  const dayText = dateFormatter.formatRelativeDate(completedAt, now);
+  return Math.abs(dateFormatter.getDayOffset(completedAt, now)) <= 1
+    ? dayText.toLowerCase()
+    : dayText;
+}
+
+export function getCardDates(task: Task, now: Date, dateFormatter: DateFormatter): CardDates {
+  const { completedAt } = task;
+  return {
+    dueDate: getCardDueDate(task, now, dateFormatter),
+    completionText:
+      completedAt && `Completed ${formatCompletionDay(completedAt, now, dateFormatter)}`,
   };
 }
 
@@ -44,10 +62,11 @@ export function getDisplayedTags(tags: readonly Tag[]): Tag[] {
 /** Returns what a screen reader says after a card's title. */
 export function getCardDescription(
   { task, tags, openDependencyCount }: CardContent,
-  dueDate: CardDueDate | null,
+  { dueDate, completionText }: CardDates,
 ): string {
   return [
     `${PRIORITY_LABELS[task.priority]} priority`,
+    completionText,
     dueDate && `${dueDate.state === 'overdue' ? 'Overdue' : 'Due'}: ${dueDate.text}`,
     task.repeatFrequency && `Repeats ${task.repeatFrequency}`,
     openDependencyCount > 0 && `Waits on ${openDependencyCount}`,

@@ -11,6 +11,9 @@ import { MessageBubble } from './MessageBubble';
 import { NewTaskCard } from './NewTaskCard';
 import { VoiceWelcome } from './VoiceWelcome';
 
+/** Keeps the buttons of the newest card above the toast that confirms an earlier one. */
+const TOAST_CLEARANCE = 84;
+
 interface ConversationProps {
   entries: VoiceEntry[];
   onConfirmNewTask: (entry: NewTaskEntry) => void;
@@ -72,7 +75,7 @@ export function Conversation({
       onContentSizeChange={scrollToNewEntries}
       // The level meter and notices shrink the view, which would hide the newest card.
       onLayout={() => entries.length > 0 && scrollRef.current?.scrollToEnd({ animated: false })}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, entries.length > 0 && styles.toastClearance]}
     >
       {entries.length === 0 && <VoiceWelcome />}
       {entries.map((entry) => (
@@ -91,5 +94,6 @@ const useStyles = createStyleHook(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
+  toastClearance: { paddingBottom: TOAST_CLEARANCE },
   entry: { gap: spacing.sm },
 }));

@@ -191,7 +191,7 @@ const useStyles = createStyleHook(({ colors, radius, shadows, spacing }) => ({
   },
   messageLine: {
     flexGrow: 1,
-    flexBasis: 170,
+    flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

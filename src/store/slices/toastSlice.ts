@@ -5,6 +5,7 @@ import type { Labels } from '@/domain/labels';
 import type { TaskChange } from '@/domain/task';
 
 import { allDataDeleted, dataCommitted } from '../actions';
+import { shareActions } from './shareSlice';
 
 /** How to reverse a commit. Valid only while the store is still at `revision`. */
 export type UndoRecord = { revision: number } & (
@@ -34,10 +35,14 @@ export const toastSlice = createSlice({
     },
     dismissToast: (state, action: PayloadAction<string>) =>
       state?.id === action.payload ? null : state,
+    dismissUndoToast: (state) => (state?.undo ? null : state),
   },
   extraReducers: (builder) =>
     builder
       .addCase(dataCommitted, (state) => (state?.undo ? null : state))
+      .addCase(shareActions.enqueueShares, (state, { payload }) =>
+        state?.undo && payload.length > 0 ? null : state,
+      )
       .addCase(allDataDeleted, () => null),
 });
 

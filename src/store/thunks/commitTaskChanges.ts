@@ -6,6 +6,7 @@ import { hasLabels } from '@/domain/labels';
 import type { TaskChange } from '@/domain/task';
 
 import { dataCommitted } from '../actions';
+import { appendFilterNotice } from '../filterNotice';
 import { boardActions } from '../slices/boardSlice';
 import { labelsActions } from '../slices/labelsSlice';
 import { toastActions, type ToastContent } from '../slices/toastSlice';
@@ -65,7 +66,8 @@ export const commitTaskChanges =
       if (toast) {
         const { revision } = getState();
         const undo = { kind: 'tasks', changes, createdLabels, revision } as const;
-        dispatch(toastActions.showToast({ ...toast, undo }));
+        const message = appendFilterNotice(toast.message, changes, getState());
+        dispatch(toastActions.showToast({ ...toast, message, undo }));
       }
       void dispatch(reconcileReminders());
       if (nextBoard.columns.done.length < DONE_PAGE_SIZE / 2) {

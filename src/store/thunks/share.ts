@@ -104,8 +104,8 @@ async function getShareChanges(write: TaskWrite, share: PendingShare): Promise<T
 function getSavedToast(changes: TaskChange[]): UndoToast {
   const message =
     changes.length === 1
-      ? `Saved to ${STATUS_LABELS.todo}`
-      : `Saved ${formatCount(changes.length, 'task')}`;
+      ? `Added to ${STATUS_LABELS.todo}`
+      : `${formatCount(changes.length, 'task')} added`;
   return { message, tone: 'success', viewTaskId: changes[0]?.after?.id };
 }
 

@@ -15,7 +15,7 @@ import { getDockTop, getSlotPosition } from '@/domain/boardDrag';
 import { COLUMN_PADDING } from '@/domain/boardLayout';
 import { createStyleHook, FIRM_SPRING, SPRING } from '@/theme';
 
-import { type CardContent, getCardDueDate } from '../cardContent';
+import { type CardContent, getCardDates } from '../cardContent';
 import { TaskCard } from '../TaskCard';
 import { type BoardViewport, readGeometry } from '../useBoardViewport';
 import type { DragState } from './dragState';
@@ -33,7 +33,7 @@ interface DragOverlayProps {
 /** The lifted card: it follows the pointer, then settles into its slot or fades out. */
 export function DragOverlay({ content, viewport, drag }: DragOverlayProps): ReactNode {
   const styles = useStyles();
-  const dueDate = getCardDueDate(content.task, useNow(), useDateFormatter());
+  const dates = getCardDates(content.task, useNow(), useDateFormatter());
   const { isMotionReduced, layout } = viewport;
   const { dockIndex, settleProgress } = drag;
   useAutoScroll(viewport, drag);
@@ -94,7 +94,7 @@ export function DragOverlay({ content, viewport, drag }: DragOverlayProps): Reac
     >
       <View style={styles.surface} />
       <Animated.View style={[styles.surface, styles.elevatedSurface, elevationStyle]} />
-      <TaskCard {...content} dueDate={dueDate} style={styles.card} />
+      <TaskCard {...content} {...dates} style={styles.card} />
     </Animated.View>
   );
 }
