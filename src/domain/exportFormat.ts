@@ -133,5 +133,6 @@ export function serializeExport(data: UserData, now: Date): string {
     })),
     assistantHistory: data.assistantHistory.filter(({ status }) => status !== 'pending'),
   };
-  return `${JSON.stringify(file, null, 2)}\n`;
+  // Indentation would push a board of 100,000 tasks past the import limit.
+  return `${JSON.stringify(file)}\n`;
 }
