@@ -31,7 +31,7 @@ async function startDev(): Promise<void> {
   const backend = await tryStartBackend();
   const expo = startProcess(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', './dev', ...process.argv.slice(2)],
+    [require.resolve('expo/bin/cli'), 'start', './dev', '--dev-client', ...process.argv.slice(2)],
     { cwd: ROOT_DIRECTORY, stdio: 'inherit' },
   );
   await once(expo, 'exit');
