@@ -11,6 +11,7 @@ from channels.layers import channel_layers
 logger = logging.getLogger(__name__)
 
 PUBLISH_TIMEOUT_SECONDS = 0.5
+PROGRESS_MESSAGE_TYPE = "progress"
 
 # The last property of TaskOutput. Quotes inside JSON strings are escaped, so only a key matches.
 _TASK_MARKER = '"subtaskTitles"'
@@ -55,7 +56,7 @@ class ProgressReporter:
         try:
             async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
                 await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(
-                    self._group_name, {"type": "send.progress", "event": event}
+                    self._group_name, {"type": PROGRESS_MESSAGE_TYPE, "event": event}
                 )
         except Exception:
             # Progress is optional, so a channel layer outage must not fail or delay the request.

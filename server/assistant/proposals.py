@@ -65,9 +65,9 @@ def build_plan(output: PlanOutput, clock: UserClock) -> Proposal:
     tasks: list[ProposedTask] = []
     phases: list[Phase] = []
     for phase in output.phases:
-        due_times = [_clamp_due_at(task, deadline, clock) for task in phase.tasks]
-        phases.append(_build_phase(phase, due_times, clock))
-        for task, due_at in zip(phase.tasks, due_times, strict=True):
+        due_at_values = [_clamp_due_at(task, deadline, clock) for task in phase.tasks]
+        phases.append(_build_phase(phase, due_at_values, clock))
+        for task, due_at in zip(phase.tasks, due_at_values, strict=True):
             dependency_ids = [id_ for id_ in dict.fromkeys(task.depends_on) if id_ in index_by_id]
             tasks.append(
                 replace(
@@ -108,7 +108,7 @@ def _clamp_due_at(task: PlanTaskOutput, deadline: datetime | None, clock: UserCl
     return min(due_at, deadline) if deadline else due_at
 
 
-def _build_phase(output: PhaseOutput, due_times: list[datetime], clock: UserClock) -> Phase:
-    due_dates = [due_at.astimezone(clock.time_zone).date() for due_at in due_times]
+def _build_phase(output: PhaseOutput, due_at_values: list[datetime], clock: UserClock) -> Phase:
+    due_dates = [due_at.astimezone(clock.time_zone).date() for due_at in due_at_values]
     start_date = min(max(output.start_date, clock.today), *due_dates)
     return Phase(output.name, start_date, end_date=max(due_dates))

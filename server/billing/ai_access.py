@@ -50,7 +50,7 @@ def authorize_ai_request(*, install_pk: UUID) -> AiRequestGrant:
 
 
 def refund_ai_request(grant: AiRequestGrant) -> None:
-    """Return a request to the daily quota, for when the provider was unavailable."""
+    """Return a request to the daily quota, for a failure that cost no provider usage."""
     DailyUsage.objects.filter(
         subscription=grant.subscription_pk, date=grant.usage_date, request_count__gt=0
     ).update(request_count=F("request_count") - 1)
@@ -70,9 +70,9 @@ def _check_access(subscription: Subscription, now: datetime) -> bool:
     except InvalidReceiptError:
         return False
     except StoreUnavailableError:
-        logger.warning("store_unavailable", exc_info=True)
         if was_active and not subscription.is_active_at(now - STORE_OUTAGE_GRACE_PERIOD):
             raise
+        logger.warning("store_unavailable", exc_info=True)
         return was_active
     return refreshed_subscription.is_active_at(timezone.now())
 
@@ -81,14 +81,14 @@ def _increment_usage(subscription: Subscription, now: datetime) -> None:
     """Count one request. Each statement is atomic, so concurrent requests respect the quota."""
     today = now.date()
     usage = DailyUsage.objects.filter(pk=subscription.pk)
-    unspent_usage = usage.filter(date__gte=today, request_count__lt=settings.AI_DAILY_QUOTA)
-    if unspent_usage.update(request_count=F("request_count") + 1):
+    usage_below_quota = usage.filter(date__gte=today, request_count__lt=settings.AI_DAILY_QUOTA)
+    if usage_below_quota.update(request_count=F("request_count") + 1):
         return
 
-    # Either this is the day's first request or the quota is spent.
+    # Either this is the day's first request or the quota is exhausted.
     DailyUsage.objects.get_or_create(subscription=subscription, defaults={"date": today})
     usage.filter(date__lt=today).update(date=today, request_count=0)
-    if not unspent_usage.update(request_count=F("request_count") + 1):
+    if not usage_below_quota.update(request_count=F("request_count") + 1):
         resets_at = datetime.combine(today + timedelta(days=1), time.min, UTC)
         raise ApiError(
             ErrorCode.QUOTA_EXCEEDED,

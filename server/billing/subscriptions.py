@@ -1,4 +1,4 @@
-"""Keeps Subscription rows in step with the stores."""
+"""Synchronizes Subscription rows with the stores."""
 
 from django.db import transaction
 

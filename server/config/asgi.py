@@ -33,5 +33,3 @@ import_module(settings.ROOT_URLCONF)
 preload_provider_client()
 gc.collect()
 gc.freeze()
-# The default threshold of 700 allocations runs dozens of collections in one large analysis.
-gc.set_threshold(50_000)

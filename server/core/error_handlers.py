@@ -23,6 +23,9 @@ MAX_REPORTED_FIELD_COUNT = 20
 def convert_exception(exception: Exception) -> ApiError:
     """Return the client-facing error for `exception`, and log it if the server is at fault."""
     match exception:
+        case ApiError(code=ErrorCode.STORE_UNAVAILABLE):
+            logger.error("store_unavailable", exc_info=exception)
+            return exception
         case ApiError():
             return exception
         case exceptions.ValidationError():

@@ -17,13 +17,19 @@ class JsonFormatter(logging.Formatter):
             "time": datetime.fromtimestamp(record.created, UTC).isoformat(timespec="milliseconds"),
             "level": record.levelname,
             "logger": record.name,
-            # Libraries interpolate the exception into the message, so use the bare template.
-            "message": str(record.msg) if record.exc_info else record.getMessage(),
+            "message": _format_message(record),
             **getattr(record, "fields", {}),
         }
         if record.exc_info and record.exc_info[1] is not None:
             entry["exception"] = _describe_exception(record.exc_info[1])
         return json.dumps(entry, default=str)
+
+
+def _format_message(record: logging.LogRecord) -> str:
+    if not record.exc_info:
+        return record.getMessage()
+    # Libraries quote the exception in the arguments, and asyncio in the lines after the first.
+    return str(record.msg).partition("\n")[0]
 
 
 def _describe_exception(exception: BaseException) -> dict[str, object]:

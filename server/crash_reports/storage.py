@@ -34,7 +34,12 @@ def load_reports(report_date: date) -> Iterator[CrashReport]:
     for path, path_date in _list_report_paths():
         if path_date == report_date:
             with default_storage.open(path) as file:
-                yield json.load(file)
+                content = file.read()
+            try:
+                yield json.loads(content)
+            except ValueError:
+                # A full disk leaves a truncated file.
+                logger.warning("crash_report_unreadable", extra={"fields": {"path": path}})
 
 
 def delete_reports_before(cutoff_date: date) -> None:

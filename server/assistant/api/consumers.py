@@ -4,7 +4,7 @@ from typing import Any, Literal
 import pydantic
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 
-from assistant.progress import get_group_name
+from assistant.progress import PROGRESS_MESSAGE_TYPE, get_group_name
 from core.errors import ApiError
 from identity.services import authenticate_access_token
 
@@ -27,6 +27,22 @@ class ProgressConsumer(AsyncJsonWebsocketConsumer):
     group_name: str | None = None
     close_task: asyncio.Task[None] | None = None
 
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        # Channels skips disconnect() when a handler raises, as sending to a closed socket does.
+        try:
+            await super().__call__(scope, receive, send)
+        finally:
+            self._cancel_close()
+            if self.group_name is not None:
+                await self.channel_layer.group_discard(self.group_name, self.channel_name)
+
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        """Spare progress events the database cleanup that Channels runs in a thread."""
+        if message["type"] != PROGRESS_MESSAGE_TYPE:
+            await super().dispatch(message)
+        elif not self._is_closed():
+            await self.send_json({"type": "progress", **message["event"]})
+
     async def connect(self) -> None:
         await self.accept()
         self._schedule_close(AUTHENTICATION_TIMEOUT_SECONDS, NOT_AUTHENTICATED_CLOSE_CODE)
@@ -47,15 +63,6 @@ class ProgressConsumer(AsyncJsonWebsocketConsumer):
         self._schedule_close(MAX_LIFETIME_SECONDS, NORMAL_CLOSE_CODE)
         await self.channel_layer.group_add(self.group_name, self.channel_name)
         await self.send_json({"type": "ready"})
-
-    async def disconnect(self, code: int) -> None:
-        self._cancel_close()
-        if self.group_name is not None:
-            await self.channel_layer.group_discard(self.group_name, self.channel_name)
-
-    async def send_progress(self, message: dict[str, Any]) -> None:
-        if not self._is_closed():
-            await self.send_json({"type": "progress", **message["event"]})
 
     def _schedule_close(self, delay_seconds: float, code: int) -> None:
         async def close_after_delay() -> None:

@@ -13,7 +13,7 @@ from rest_framework.views import APIView
 from assistant.api.proposal_serializers import TaskProposalSerializer, VoiceResultSerializer
 from assistant.api.report_serializers import WorkloadReportSerializer
 from assistant.api.request_serializers import AssistantRunSerializer, VoiceRecordingSerializer
-from assistant.errors import ProviderUnavailableError
+from assistant.errors import InvalidAudioError, ProviderUnavailableError
 from assistant.progress import ProgressReporter
 from assistant.services import run_assistant
 from assistant.types import Mode, WorkloadReport
@@ -87,10 +87,10 @@ def _create_progress_reporter(request: Request) -> ProgressReporter:
 
 @contextmanager
 def _charge_quota(request: Request) -> Iterator[None]:
-    """Authorize and count request, and refund it if the provider is unavailable."""
+    """Authorize and count request, and refund it if no model could process it."""
     grant = authorize_ai_request(install_pk=get_install_pk(request))
     try:
         yield
-    except ProviderUnavailableError:
+    except (ProviderUnavailableError, InvalidAudioError):
         refund_ai_request(grant)
         raise

@@ -8,7 +8,7 @@ from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
 
 from assistant.api import consumers
-from assistant.progress import ProgressReporter, Stage
+from assistant.progress import ProgressReporter, Stage, get_group_name
 from assistant.tests.builders import build_phase, build_plan_output, build_plan_task, build_run_body
 from config.asgi import application
 
@@ -60,6 +60,18 @@ async def test_does_not_send_the_progress_of_another_install(access_token):
         await ProgressReporter(install_pk=uuid4(), request_id=uuid4()).report_stage(Stage.THINKING)
 
         assert await socket.receive_nothing()
+
+
+async def test_leaves_the_group_when_sending_fails(install, access_token, monkeypatch):
+    with pytest.raises(ConnectionError):  # noqa: PT012
+        async with open_socket(access_token) as socket:
+            send_json = AsyncMock(side_effect=ConnectionError)
+            monkeypatch.setattr(consumers.ProgressConsumer, "send_json", send_json)
+            progress = ProgressReporter(install_pk=install.pk, request_id=uuid4())
+            await progress.report_stage(Stage.THINKING)
+            await socket.wait(RECEIVE_TIMEOUT_SECONDS)
+
+    assert get_group_name(install.pk) not in get_channel_layer().groups
 
 
 @pytest.mark.parametrize(

@@ -1,5 +1,8 @@
+import asyncio
 import logging
+import socketserver
 import threading
+from unittest.mock import AsyncMock, Mock
 
 import pytest
 from werkzeug import Response
@@ -11,6 +14,7 @@ from assistant.model_output import (
     VoiceOutput,
     build_json_schema,
 )
+from assistant.provider import open_provider
 from assistant.tests.builders import build_create_output, build_run_body
 from billing.models import DailyUsage
 
@@ -28,7 +32,7 @@ def request_error(premium_client):
 
 
 @pytest.fixture
-def test_finished(httpserver):
+def teardown_event(httpserver):
     """Set at teardown, which releases a handler that hangs."""
     event = threading.Event()
     yield event
@@ -106,16 +110,16 @@ def test_an_error_status_is_not_retried_and_is_refunded(provider, request_error,
     assert (len(provider.requests), DailyUsage.objects.get().request_count) == (1, 0)
 
 
-def test_hang_before_the_response(provider, request_error, settings, test_finished):
+def test_hang_before_the_response(provider, request_error, settings, teardown_event):
     settings.AI_TIMEOUT_SECONDS = 0.5
-    provider.respond_with(lambda: Response(str(test_finished.wait())))
+    provider.respond_with(lambda: Response(str(teardown_event.wait())))
 
     assert request_error() == (504, "provider_timeout")
 
 
-def test_a_stream_that_never_ends_times_out(provider, request_error, settings, test_finished):
+def test_a_stream_that_never_ends_times_out(provider, request_error, settings, teardown_event):
     def generate_events():
-        while not test_finished.wait(0.05):
+        while not teardown_event.wait(0.05):
             yield provider.format_event({"content": " "})
 
     settings.AI_TIMEOUT_SECONDS = 0.5
@@ -126,7 +130,8 @@ def test_a_stream_that_never_ends_times_out(provider, request_error, settings, t
 
 def test_connection_dropped_in_the_body(provider, request_error):
     events = iter([provider.format_event({"content": "{"})])
-    provider.respond_with(lambda: Response(events, headers={"Content-Length": "9999"}))
+    headers = {"Content-Length": "9999", "Content-Type": "text/event-stream"}
+    provider.respond_with(lambda: Response(events, headers=headers))
 
     assert request_error() == (502, "provider_unavailable")
 
@@ -138,12 +143,53 @@ def test_stream_ended_without_a_finish_reason(provider, request_error):
 
 
 @pytest.mark.parametrize(
-    "body", ["<html>Sign in</html>", "data: {broken\n\n", 'data: {"error": {"message": "x"}}\n\n']
+    "data",
+    [
+        "{broken",
+        "1",
+        '{"error": {"message": "x"}}',
+        '{"choices": [null]}',
+        '{"choices": [{"delta": {"content": [1]}, "finish_reason": "stop"}]}',
+    ],
 )
-def test_a_body_that_is_not_a_completion(provider, request_error, body):
-    provider.respond_with(lambda: Response(body))
+def test_an_event_that_is_not_a_completion_chunk(provider, request_error, data):
+    provider.respond_with(lambda: Response(f"data: {data}\n\n", content_type="text/event-stream"))
 
     assert request_error() == (502, "provider_unavailable")
+
+
+def test_a_body_that_is_not_an_event_stream(provider, request_error):
+    provider.respond_with(lambda: Response("<html>Sign in</html>"))
+
+    assert request_error() == (502, "provider_unavailable")
+
+
+@pytest.mark.parametrize("reply", [b"", b"not HTTP\r\n\r\n"])
+def test_connection_closed_without_an_http_response(request_error, settings, reply):
+    class Handler(socketserver.BaseRequestHandler):
+        def handle(self):
+            self.request.recv(65_536)
+            self.request.sendall(reply)
+
+    with socketserver.TCPServer(("127.0.0.1", 0), Handler) as server:
+        settings.AI_BASE_URL = f"http://127.0.0.1:{server.server_address[1]}/v1"
+        threading.Thread(target=server.handle_request, daemon=True).start()
+
+        assert request_error() == (502, "provider_unavailable")
+
+
+def test_requests_share_a_client_until_the_event_loop_ends(monkeypatch):
+    create_client = Mock(return_value=AsyncMock())
+    monkeypatch.setattr("openai.AsyncOpenAI", create_client)
+
+    async def open_provider_twice():
+        for _ in range(2):
+            async with open_provider():
+                await asyncio.sleep(0)
+
+    asyncio.run(open_provider_twice())
+
+    assert (create_client.call_count, create_client.return_value.__aexit__.await_count) == (1, 1)
 
 
 def test_an_error_that_quotes_the_prompt_is_logged_without_it(provider, request_error, caplog):

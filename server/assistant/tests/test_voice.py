@@ -7,11 +7,13 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from assistant.limits import MAX_AUDIO_BYTE_COUNT
 from assistant.tests.builders import (
     CLOCK,
+    SAMPLE_RATE,
     build_change_output,
     build_task_output,
     build_voice_output,
     encode_tone,
 )
+from billing.models import DailyUsage
 
 TONE = encode_tone()
 
@@ -136,9 +138,37 @@ def test_rejects_unusable_audio(premium_client, provider, create_audio, expected
     assert expected_message in response.json()["error"]["fields"]["audio"][0]
 
 
+def test_measures_a_duration_that_the_header_understates(premium_client):
+    audio = bytearray(encode_tone(seconds=65))
+    # Ten times the track's time scale makes every declared duration a tenth of the real one.
+    offset = audio.rindex(b"mdhd") + 16
+    audio[offset : offset + 4] = (10 * SAMPLE_RATE).to_bytes(4)
+
+    response = post_audio(premium_client, bytes(audio))
+
+    assert "60 seconds" in response.json()["error"]["fields"]["audio"][0]
+
+
+def test_rejects_an_unknown_codec(premium_client):
+    audio = bytearray(encode_wav(sample_rate=8_000))
+    audio[20:22] = b"\x77\x77"
+
+    assert post_audio(premium_client, bytes(audio)).status_code == 400
+
+
+def test_unusable_audio_does_not_count_against_the_quota(premium_client):
+    post_audio(premium_client, b"not audio")
+
+    assert DailyUsage.objects.get().request_count == 0
+
+
 @pytest.mark.parametrize(
     ("body", "status", "expected"),
-    [({}, 500, "provider_unavailable"), ({"words": []}, 200, "invalid_model_output")],
+    [
+        ({}, 500, "provider_unavailable"),
+        ({"words": []}, 200, "invalid_model_output"),
+        ({"text": "\ud800"}, 200, "invalid_model_output"),
+    ],
 )
 def test_reports_a_failed_transcription(premium_client, provider, body, status, expected):
     provider.respond_with_transcription(body, status=status)

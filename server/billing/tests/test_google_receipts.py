@@ -103,6 +103,14 @@ def test_outage_keeps_access(play_store, verify_receipt, request_ai_access):
     assert request_ai_access() == "granted"
 
 
+def test_outage_is_logged(play_store, verify_receipt, caplog):
+    play_store.is_available = False
+
+    verify_receipt("google", play_store.set_purchase())
+
+    assert "store_unavailable" in caplog.messages
+
+
 def test_malformed_response_counts_as_an_outage(play_store, verify_receipt):
     token = play_store.set_purchase(purchase_fields={"lineItems": []})
 

@@ -1,3 +1,4 @@
+import asyncio
 import json
 import logging
 
@@ -60,3 +61,14 @@ def test_unexpected_exception_reveals_no_message(anonymous_client, monkeypatch, 
     assert (response.status_code, response.json()["error"]["code"]) == (500, "internal_error")
     assert json.loads(log_lines[0])["exception"]["type"] == "builtins.KeyError"
     assert task_title not in "".join([*log_lines, response.content.decode()])
+
+
+async def test_failed_asyncio_task_is_logged_without_its_message(caplog):
+    future = asyncio.Future()
+    future.set_exception(ValueError("Call the dentist"))
+
+    del future
+
+    [log_line] = [JsonFormatter().format(record) for record in caplog.records]
+    assert json.loads(log_line)["exception"]["type"] == "builtins.ValueError"
+    assert "dentist" not in log_line

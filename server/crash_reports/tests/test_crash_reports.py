@@ -90,6 +90,16 @@ def test_digest_groups_the_previous_days_reports(submit_report, mailoutbox, time
     )
 
 
+def test_digest_skips_a_truncated_report(submit_report, mailoutbox, time_machine, tmp_path):
+    submit_report()
+    (tmp_path / "crash-reports" / f"{TODAY}_truncated.json").write_text('{"errorTy')
+    time_machine.shift(timedelta(days=1))
+
+    process_daily_reports()
+
+    assert [mail.subject for mail in mailoutbox] == ["Lanewise crash reports for 2027-01-01: 1"]
+
+
 def test_no_digest_is_sent_without_reports(mailoutbox):
     process_daily_reports()
 

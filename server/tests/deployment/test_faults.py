@@ -32,7 +32,7 @@ def generate_load(deployment, headers):
             future.result()
 
 
-def wait_for_streak(outcomes, expected_outcome):
+def wait_for_consecutive_outcomes(outcomes, expected_outcome):
     wait_until(
         lambda: outcomes[-2 * CLIENT_COUNT :] == [expected_outcome] * 2 * CLIENT_COUNT,
         f"every client receives {expected_outcome}",
@@ -53,14 +53,14 @@ def test_outage_under_load_gives_clear_errors_then_recovers(
     service = getattr(deployment, service_name)
 
     with generate_load(deployment, deployment.subscribe_install("3000")) as outcomes:
-        wait_for_streak(outcomes, SUCCESS)
+        wait_for_consecutive_outcomes(outcomes, SUCCESS)
         service.stop()
         try:
-            wait_for_streak(outcomes, expected_failure)
+            wait_for_consecutive_outcomes(outcomes, expected_failure)
             health_status = requests.get(f"{deployment.url}/health").status_code
         finally:
             service.start()
-        wait_for_streak(outcomes, SUCCESS)
+        wait_for_consecutive_outcomes(outcomes, SUCCESS)
 
     assert set(outcomes) == {SUCCESS, expected_failure}
     assert health_status == expected_health_status

@@ -3,9 +3,10 @@ import json
 import pytest
 import requests
 from appstoreserverlibrary.models.Status import Status
+from websockets.sync.client import connect
 
 from tests.deployment.deployment import PROMPT
-from tests.deployment.services import wait_until
+from tests.deployment.services import TIMEOUT_SECONDS, wait_until
 from tests.store_mocks import get_epoch_milliseconds
 
 PRODUCTION_SETTINGS = "--settings=config.settings.production"
@@ -60,6 +61,18 @@ def test_worker_ends_access_after_a_refund(deployment):
     )
 
     wait_until(lambda: deployment.run_assistant(headers).status_code == 402, "access has ended")
+
+
+def test_progress_reaches_the_socket_through_redis(deployment):
+    headers = deployment.subscribe_install("2003")
+    token = headers["Authorization"].removeprefix("Bearer ")
+
+    with connect(deployment.url.replace("http", "ws") + "/ai/progress") as socket:
+        socket.send(json.dumps({"type": "authenticate", "token": token}))
+        socket.recv(TIMEOUT_SECONDS)
+        deployment.run_assistant(headers)
+
+        assert json.loads(socket.recv(TIMEOUT_SECONDS))["stage"] == "thinking"
 
 
 def test_request_log_is_json_without_prompt_or_address(deployment):

@@ -41,6 +41,13 @@ def test_a_task_due_in_the_second_pass_of_a_repeated_hour_is_not_overdue_in_the_
     assert analyze_tasks([task], now).reasons == []
 
 
+def test_equally_urgent_tasks_in_a_repeated_hour_are_ranked_by_instant():
+    now = datetime(2027, 11, 7, 0, 30, tzinfo=NEW_YORK)
+    tasks = [build_task(day=0, at=at, now=now) for at in (time(1, 15, fold=1), time(1, 45))]
+
+    assert [item.task.index for item in analyze_tasks(tasks, now).recommendations] == [1, 0]
+
+
 def test_the_overdue_reason_lists_the_oldest_task_first_with_its_age():
     reason = find_reason([build_task(day=-1), build_task(day=3), build_task(day=-5)], "overdue")
 
