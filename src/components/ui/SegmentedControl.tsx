@@ -44,6 +44,7 @@ export function SegmentedControl<Value extends string | number>({
   const { width, fontScale } = useWindowDimensions();
   const [frames, setFrames] = useState<Record<string, LayoutRectangle>>({});
   const selectedFrame = frames[String(value)];
+  const isWrapping = fontScale >= WRAPPING_FONT_SCALE;
 
   function selectValue(nextValue: Value): void {
     if (nextValue === value) return;
@@ -55,7 +56,7 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, fontScale >= WRAPPING_FONT_SCALE && styles.wrappingTrack]}
+      style={[styles.track, isWrapping && styles.wrappingTrack]}
     >
       {selectedFrame && <Thumb frame={selectedFrame} />}
       {options.map((option) => {
@@ -72,7 +73,11 @@ export function SegmentedControl<Value extends string | number>({
             onLayout={({ nativeEvent: { layout } }) =>
               setFrames((current) => ({ ...current, [option.value]: layout }))
             }
-            style={styles.segment}
+            style={[
+              styles.segment,
+              isWrapping && styles.wrappingSegment,
+              isWrapping && options.length === 4 && styles.gridSegment,
+            ]}
           >
             {option.leading}
             {option.icon && <Icon name={option.icon} size={14} color={option.iconColor ?? color} />}
@@ -127,6 +132,8 @@ const useStyles = createStyleHook(({ colors, radius, shadows, sizes, spacing }) 
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  wrappingSegment: { paddingHorizontal: spacing.md },
+  gridSegment: { minWidth: '50%' },
   label: { flexShrink: 1 },
   thumb: {
     position: 'absolute',

@@ -92,6 +92,8 @@ export function SwipeToDelete({
           {isRevealed && (
             <Pressable
               accessible={false}
+              importantForAccessibility="no"
+              tabIndex={-1}
               onPress={() => settleRow(false)}
               style={StyleSheet.absoluteFill}
             />
