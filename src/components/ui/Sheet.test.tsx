@@ -102,6 +102,13 @@ it('hides the screen under it from screen readers', async () => {
   expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
 });
 
+it('is never flattened, which would re-parent its native children when it is covered', async () => {
+  await openSheet();
+
+  const sheet = screen.getByLabelText('Edit');
+  expect(sheet).toHaveProp('collapsable', false);
+});
+
 it('ignores the back button when isDismissible is false', async () => {
   await openSheet({ isDismissible: false });
 

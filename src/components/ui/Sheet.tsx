@@ -100,7 +100,6 @@ function SheetModal({
       topInset={insets.top + SPACING.sm}
       animationConfigs={SLIDE}
       enablePanDownToClose={isDismissible}
-      enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       // An edge-to-edge window does not resize for the keyboard, so the sheet must move itself.
       android_keyboardInputMode="adjustPan"

@@ -8,7 +8,8 @@ import { createStyleHook } from '@/theme';
 import { IconButton } from './IconButton';
 import { useTopOverlayId } from './overlayStack';
 import { Text } from './Text';
-import { IsInsideSheetContext } from './TextInput';
+import { SheetFocusContext } from './TextInput';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 export interface SheetContentProps {
   /** The heading, and the accessibility label of the sheet. */
@@ -46,21 +47,29 @@ export function SheetContent({
   const insets = useSafeAreaInsets();
   const isTopOverlay = useTopOverlayId() === overlayId;
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollRef, bodyRef, scrollProps, setFocusedInput } = useFocusedInputScroll(
+    footer ? footerHeight : 0,
+  );
 
   // The sheet takes its height from the scroll content alone, so that content reserves the footer's
   // height and the footer is pulled up over it.
   return (
-    <IsInsideSheetContext value>
+    <SheetFocusContext value={setFocusedInput}>
       <View
         testID={testID}
+        // Keeps the native children in this view, for the escape gesture and across `aria-hidden`.
+        collapsable={false}
         role="dialog"
         aria-label={title}
         aria-hidden={!isTopOverlay}
         onAccessibilityEscape={onClose}
         style={styles.fill}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.body, { marginBottom: footer ? footerHeight : insets.bottom }]}>
+        <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...scrollProps}>
+          <View
+            ref={bodyRef}
+            style={[styles.body, { marginBottom: footer ? footerHeight : insets.bottom }]}
+          >
             {!isHeaderHidden && (
               <View style={styles.header}>
                 {leading}
@@ -89,7 +98,7 @@ export function SheetContent({
           </View>
         )}
       </View>
-    </IsInsideSheetContext>
+    </SheetFocusContext>
   );
 }
 

@@ -1,5 +1,14 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, use, useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  use,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputInstance,
@@ -9,8 +18,10 @@ import {
 import { MAX_FONT_SCALE, type FontWeight, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/theme';
 
-/** True inside a `Sheet`, which must know of a focused input to rise above the keyboard. */
-export const IsInsideSheetContext = createContext(false);
+import type { InputRef } from './useFocusedInputScroll';
+
+/** Set inside a `Sheet`, which must know its focused input to keep it above the keyboard. */
+export const SheetFocusContext = createContext<((inputRef: InputRef) => void) | null>(null);
 
 type InputProps = NativeTextInputProps & { ref?: Ref<TextInputInstance> };
 
@@ -31,7 +42,7 @@ export function TextInput({
 }: TextInputProps): ReactNode {
   const { colors, fonts, scheme, sizes, typography } = useTheme();
   const { fontFamily, fontSize, lineHeight } = typography[variant];
-  const Input = use(IsInsideSheetContext) ? SheetTextInput : NativeTextInput;
+  const Input = use(SheetFocusContext) ? SheetTextInput : NativeTextInput;
 
   return (
     <Input
@@ -64,7 +75,11 @@ const KeyboardTrackingInput = BottomSheetTextInput as ComponentType<InputProps>;
  * A sheet's content gets new props late, through a portal. A controlled input would then revert the
  * newest keystrokes, so it shows the typed text and ignores a `value` that only echoes earlier input.
  */
-function SheetTextInput({ value, onChangeText, ...props }: InputProps): ReactNode {
+function SheetTextInput({ ref, value, onChangeText, onFocus, ...props }: InputProps): ReactNode {
+  const setFocusedInput = use(SheetFocusContext);
+  const inputRef = useRef<TextInputInstance>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInputInstance, []);
+
   const [mirror, setMirror] = useState({ value, text: value, pendingTexts: [] as string[] });
   if (mirror.value !== value) {
     const echoIndex = value === undefined ? -1 : mirror.pendingTexts.lastIndexOf(value);
@@ -82,5 +97,16 @@ function SheetTextInput({ value, onChangeText, ...props }: InputProps): ReactNod
     onChangeText?.(text);
   }
 
-  return <KeyboardTrackingInput {...props} value={mirror.text} onChangeText={handleChangeText} />;
+  return (
+    <KeyboardTrackingInput
+      {...props}
+      ref={inputRef}
+      value={mirror.text}
+      onChangeText={handleChangeText}
+      onFocus={(event) => {
+        setFocusedInput?.(inputRef);
+        onFocus?.(event);
+      }}
+    />
+  );
 }
