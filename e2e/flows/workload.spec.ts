@@ -20,3 +20,20 @@ test('analyzes the workload from the tab and applies the moves', async ({ app, p
   const dueAts = await getDueAts();
   expect(dueAts.filter((dueAt, index) => dueAt > originalDueAts[index])).toHaveLength(moveCount);
 });
+
+test('drops the offline message of a refresh once the connection is back', async ({
+  app,
+  page,
+}) => {
+  const offlineMessage = page.getByText("You're offline").last();
+  await app.open({ board: 'busy', isPremium: true });
+  await app.dev.evaluate((dev) => dev.navigation.navigate('WorkloadReport', { question: '' }));
+  await expect(page.getByLabel(/Burnout risk/)).toBeVisible();
+  await app.dev.evaluate((dev) => dev.network.setOnline(false));
+  await page.getByRole('button', { name: /again|Refresh/ }).tap();
+  await expect(offlineMessage).toBeVisible();
+
+  await app.dev.evaluate((dev) => dev.network.setOnline(true));
+
+  await expect(offlineMessage).toBeHidden();
+});

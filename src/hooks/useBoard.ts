@@ -12,7 +12,7 @@ import {
 import { type BoardFilter, type DueFilter, EMPTY_FILTER } from '@/domain/boardFilter';
 import type { Tag } from '@/domain/tag';
 import type { Priority, TaskStatus } from '@/domain/task';
-import { selectBoard, selectOpenTasks, selectResetCount, selectTags } from '@/store/selectors';
+import { selectBoard, selectOpenTasks, selectTags } from '@/store/selectors';
 import { loadNextDonePage, sortColumn, updateFilter } from '@/store/thunks/board';
 
 import { type BoardCardsModel, useBoardCards } from './useBoardCards';
@@ -27,7 +27,6 @@ interface BoardModel extends BoardCardsModel {
   filter: BoardFilter;
   tags: Tag[];
   hasDragHint: boolean;
-  resetCount: number;
   overlay: BoardOverlay | null;
   /** The column that the overlay is for. It outlasts `overlay`, through the closing animation. */
   overlayStatus: TaskStatus;
@@ -54,7 +53,6 @@ export function useBoard(): BoardModel {
   const openTasks = useAppSelector(selectOpenTasks);
   const tags = useAppSelector(selectTags);
   const hasSeenDragHint = useAppSelector((state) => state.settings.hasSeenDragHint);
-  const resetCount = useAppSelector(selectResetCount);
   const [overlay, setOverlay] = useState<BoardOverlay | null>(null);
   const [overlayStatus, setOverlayStatus] = useState<TaskStatus>('todo');
 
@@ -78,7 +76,6 @@ export function useBoard(): BoardModel {
     filter: board.filter,
     tags,
     hasDragHint: !hasSeenDragHint,
-    resetCount,
     overlay,
     overlayStatus,
     openQuickAdd: (status) => openColumnOverlay('quickAdd', status),

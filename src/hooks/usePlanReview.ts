@@ -25,11 +25,12 @@ import type { ReminderBlocker } from '@/domain/reminderStatus';
 import type { TaskProposal } from '@/domain/taskProposal';
 import { formatCount } from '@/domain/text';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
+import { toastActions } from '@/store/slices/toastSlice';
 import { createTasks, type NewTask } from '@/store/thunks/tasks';
 
 import { useDraftReminderBlocker } from './useReminderBlocker';
 import { useSaveOnce } from './useSaveOnce';
-import { useAppSelector } from './useStore';
+import { useAppDispatch, useAppSelector } from './useStore';
 
 const DISCARD_PLAN_QUESTION: ConfirmOptions = {
   title: 'Discard these tasks?',
@@ -75,6 +76,7 @@ function convertToNewTask({ id, subtaskTitles, phase, dependsOn, ...draft }: Pla
 
 /** Holds `proposal` in memory while the user reviews it. Only `addAll` writes. */
 export function usePlanReview(proposal: TaskProposal): PlanReviewModel {
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const labels = useAppSelector((state) => state.labels);
   const reminderBlocker = useDraftReminderBlocker();
@@ -93,6 +95,8 @@ export function usePlanReview(proposal: TaskProposal): PlanReviewModel {
   function changePlan(nextPlan: Plan, message?: string): void {
     const actions = [{ label: 'Undo', onPress: () => setPlan(plan) }];
     setPlan(nextPlan);
+    // The app's toast is drawn over this screen's, and its Undo would take the tap.
+    dispatch(toastActions.dismissUndoToast());
     setToast(message ? { id: createId(), message, tone: 'info', actions } : null);
   }
 

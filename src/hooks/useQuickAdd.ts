@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { v4 as createId } from 'uuid';
 
 import { useServices } from '@/components/App/ServicesContext';
@@ -93,6 +93,12 @@ export function useQuickAdd(initialStatus: TaskStatus, onClose: () => void): Qui
     }
   }
 
+  // A sheet's content gets new props late, so a fast Return would submit the previous text.
+  const addTaskRef = useRef(addTask);
+  useLayoutEffect(() => {
+    addTaskRef.current = addTask;
+  });
+
   function closeComposer(): void {
     setChosenStatus(null);
     setFeedback(null);
@@ -120,7 +126,7 @@ export function useQuickAdd(initialStatus: TaskStatus, onClose: () => void): Qui
         ...current,
         dismissedKeys: [...current.dismissedKeys, ...tokens.map((token) => token.key)],
       })),
-    addTask,
+    addTask: () => addTaskRef.current(),
     openEditor: () => {
       setComposerDraft(createComposerDraft());
       closeComposer();

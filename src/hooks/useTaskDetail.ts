@@ -51,6 +51,9 @@ interface TaskDetailModel extends TaskLinks {
   confirmDelete: () => void;
 }
 
+/** Returning to the board from above one of these would discard its unsaved edits or its answer. */
+const STATEFUL_ROUTE_NAMES = ['TaskEditor', 'PlanReview', 'Voice', 'WorkloadReport'];
+
 const NO_LINKS: TaskLinks = { dependencies: [], dependents: [] };
 
 async function findTaskLinks(session: Session, taskId: string): Promise<TaskLinks> {
@@ -90,6 +93,12 @@ export function useTaskDetail(taskId: string): TaskDetailModel {
     if ((await runThunk(updateTask(taskId, { status }))) && status === 'done') playSuccessHaptic();
   }
 
+  function leaveDeletedTask(): void {
+    const routes = navigation.getState()?.routes ?? [];
+    if (routes.some(({ name }) => STATEFUL_ROUTE_NAMES.includes(name))) navigation.goBack();
+    else navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Board' }));
+  }
+
   async function confirmDelete(): Promise<void> {
     if (!task) return;
     const isConfirmed = await confirm({
@@ -101,7 +110,7 @@ export function useTaskDetail(taskId: string): TaskDetailModel {
     if (!isConfirmed) return;
 
     setDeletedTask(task);
-    if (await runThunk(deleteTask(taskId))) navigation.goBack();
+    if (await runThunk(deleteTask(taskId))) leaveDeletedTask();
     else setDeletedTask(null);
   }
 

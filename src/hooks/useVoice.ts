@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { v4 as createId } from 'uuid';
 
-import { useServices } from '@/components/App/ServicesContext';
 import { useNow } from '@/components/Clock/ClockContext';
 import { playSuccessHaptic } from '@/components/ui';
 import type { RequestFailure } from '@/domain/requestFailure';
@@ -18,6 +17,7 @@ import {
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { selectLoadedTask, selectOpenTasks } from '@/store/selectors';
 import { requestVoiceResult } from '@/store/thunks/assistant';
+import { openSystemSettings } from '@/store/thunks/externalPages';
 import { applyVoiceChange, buildVoiceEntries, createVoiceTask } from '@/store/thunks/voice';
 
 import { useAiRequest } from './useAiRequest';
@@ -55,7 +55,6 @@ export function useVoice(): Voice {
   const runThunk = useRunThunk();
   const navigation = useNavigation();
   const openTask = useOpenTask();
-  const { device } = useServices();
   const now = useNow();
   const isOnline = useAppSelector((state) => state.assistant.isOnline);
   const openTasks = useAppSelector(selectOpenTasks);
@@ -115,7 +114,7 @@ export function useVoice(): Voice {
     chooseTask: (entryId, task) => updateEntry(entryId, 'open', task),
     dismissEntry: (entryId) => updateEntry(entryId, 'dismissed'),
     openTask,
-    openSystemSettings: () => void device.openSystemSettings(),
+    openSystemSettings: () => void dispatch(openSystemSettings()),
     switchToTyping: () => {
       const params = { focusRequestId: createId() };
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assistant', params }));

@@ -23,26 +23,36 @@ export function useWorkloadAnalysis(question: string): WorkloadAnalysisModel {
   const { device } = useServices();
   const store = useAppStore();
   const hasOpenTasks = useAppSelector((state) => selectOpenTasks(state).length > 0);
+  const isOnline = useAppSelector((state) => state.assistant.isOnline);
   const { state: request, run, reset } = useAiRequest();
   const [analysis, setAnalysis] = useState<WorkloadAnalysis | null>(null);
 
-  const analyze = async (): Promise<void> => {
+  const analyze = (): void => {
     const openTasks = selectOpenTasks(store.getState());
     if (openTasks.length === 0) return;
 
     const sentTasks = getTasksToAnalyze(openTasks);
     const clock = { requestedAt: new Date(), timeZone: device.getTimeZone() };
-    const report = await run((options) =>
+    void run((options) =>
       requestWorkloadReport(question, sentTasks.map(summarizeOpenTask), options),
-    );
-    if (!report) return;
-    setAnalysis({ report, question, sentTasks, openTaskCount: openTasks.length, ...clock });
+    ).then((report) => {
+      if (!report) return;
+      setAnalysis({ report, question, sentTasks, openTaskCount: openTasks.length, ...clock });
+    });
   };
 
   const analyzeOnMount = useEffectEvent(analyze);
   useEffect(() => {
-    void analyzeOnMount();
+    analyzeOnMount();
   }, []);
 
-  return { analysis, request, hasOpenTasks, refresh: () => void analyze(), cancel: reset };
+  const isReconnected = isOnline && request.status === 'failed' && request.failure === 'offline';
+
+  return {
+    analysis,
+    request: analysis && isReconnected ? { status: 'idle' } : request,
+    hasOpenTasks,
+    refresh: analyze,
+    cancel: reset,
+  };
 }

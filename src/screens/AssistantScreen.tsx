@@ -19,8 +19,7 @@ import {
 import { formatCount } from '@/domain/text';
 import { useAssistant } from '@/hooks/useAssistant';
 import { usePromptFocus } from '@/hooks/usePromptFocus';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectResetCount } from '@/store/selectors';
+import { useResetKey } from '@/hooks/useResetKey';
 
 import { PremiumGate } from './PremiumGate';
 
@@ -31,8 +30,7 @@ const SCROLL_PROPS = {
 
 export function AssistantScreen(): ReactNode {
   // Deleting all data remounts the tab, which drops its prompt and any pending request.
-  const resetCount = useAppSelector(selectResetCount);
-  return <AssistantTab key={resetCount} />;
+  return <AssistantTab key={useResetKey()} />;
 }
 
 /** The hook stays mounted behind the paywall, so the prompt survives a lapse of Premium. */

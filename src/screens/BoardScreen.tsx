@@ -12,6 +12,7 @@ import { FilterBar } from '@/components/Board/FilterBar';
 import { EmptyState, Screen } from '@/components/ui';
 import { BOTTOM_CONTROLS_HEIGHT } from '@/constants/layout';
 import { useBoard } from '@/hooks/useBoard';
+import { useResetKey } from '@/hooks/useResetKey';
 import { createStyleHook } from '@/theme';
 
 import { QuickAddComposer } from './QuickAddComposer';
@@ -20,6 +21,7 @@ import { ReminderBanner } from './ReminderBanner';
 export function BoardScreen(): ReactNode {
   const styles = useStyles();
   const board = useBoard();
+  const resetKey = useResetKey();
   const { content, filter, overlay, overlayStatus } = board;
 
   const header = (
@@ -86,7 +88,7 @@ export function BoardScreen(): ReactNode {
         onClose={board.closeOverlay}
       />
       <QuickAddComposer
-        key={board.resetCount}
+        key={resetKey}
         isOpen={overlay === 'quickAdd'}
         status={overlayStatus}
         onClose={board.closeOverlay}

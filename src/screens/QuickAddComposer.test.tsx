@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { processColor, StyleSheet } from 'react-native';
 
 import { buildTestTag } from '../../test/builders';
@@ -134,4 +134,15 @@ it('carries the draft to the editor', async () => {
       },
     },
   });
+});
+
+it('submits the last keystroke when Return precedes the render of the sheet', async () => {
+  const app = await openComposer('Pay ren');
+  const staleSubmitHandler = getInput().props.onSubmitEditing;
+  await fireEvent.changeText(getInput(), 'Pay rent');
+
+  await act(async () => staleSubmitHandler());
+  await app.waitForIdle();
+
+  expect(app.getColumnTitles('todo')).toEqual(['Pay rent']);
 });

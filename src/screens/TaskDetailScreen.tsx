@@ -37,6 +37,7 @@ export function TaskDetailScreen({ route, navigation }: RootScreenProps<'TaskDet
         task={task}
         categoryName={detail.categoryName}
         reminderBlocker={detail.reminderBlocker}
+        onEdit={detail.openEditor}
         onResolveBlocker={detail.resolveReminderBlocker}
       />
       <SubtaskList subtasks={task.subtasks} {...detail.subtaskHandlers} />

@@ -12,8 +12,6 @@ export const selectBoard = (state: RootState): Board => state.board;
 export const selectTags = (state: RootState): Tag[] => state.labels.tags;
 export const selectCategories = (state: RootState): Category[] => state.labels.categories;
 export const selectSettings = (state: RootState): Settings => state.settings;
-/** A `key` for components whose typed text must not survive "Delete all data". */
-export const selectResetCount = (state: RootState): number => state.assistant.resetCount;
 
 export const selectTagsById = createSelector(
   [selectTags],

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteTask, updateTask } from '@/store/thunks/tasks';
 import { deleteAllData } from '@/store/thunks/userData';
 
 import { getCard, pressControl } from '../boardDriver';
 import { buildTestTag, buildTestTask } from '../builders';
+import { buildProposedTask, buildTaskProposal } from '../cannedResponses';
 import { renderApp } from '../renderApp';
 
 function renderTaggedBoard() {
@@ -66,6 +67,17 @@ describe('an Undo toast', () => {
     expect(app.store.getState().toast).toBeNull();
   });
 
+  it('gives way to the toast of Plan Review', async () => {
+    const app = await renderTaggedBoard();
+    const tasks = [buildProposedTask({ title: 'Design' }), buildProposedTask({ title: 'Build' })];
+    await app.navigate('PlanReview', { plan: buildTaskProposal({ tasks }) });
+    await act(() => app.store.dispatch(deleteTask('Shop')));
+
+    await pressControl(app, 'button', 'Remove Design');
+
+    expect(screen.getByTestId('toast')).toHaveTextContent(/Task removed/);
+  });
+
   it('stays when the user goes back', async () => {
     const app = await renderTaggedBoard();
     await app.navigate('TaskDetail', { taskId: 'Revise' });
@@ -95,4 +107,42 @@ it('deletes unfinished quick add text with all data', async () => {
   await pressControl(app, 'button', 'Quick add');
 
   expect(await screen.findByLabelText('New task')).toHaveDisplayValue('');
+});
+
+it('closes quick add for a tapped reminder, and keeps its text', async () => {
+  const app = await renderTaggedBoard();
+  await typeInComposer(app, 'Half a thought');
+
+  await act(async () => app.services.scheduler.emitResponse({ taskId: 'Shop', action: 'open' }));
+  await app.waitForIdle();
+  await waitFor(() => expect(screen.queryByLabelText('New task')).toBeNull());
+  await pressControl(app, 'button', 'Back');
+  await pressControl(app, 'button', 'Quick add');
+
+  expect(await screen.findByLabelText('New task')).toHaveDisplayValue('Half a thought');
+});
+
+describe('Task Detail', () => {
+  it.each([
+    ['Search', undefined, 'Board'],
+    ['TaskEditor', { draft: { title: 'Unsaved' } }, 'TaskEditor'],
+  ])('deletes a task that was opened over %s', async (routeName, params, expectedRouteName) => {
+    const app = await renderTaggedBoard();
+    await app.navigate(routeName, params);
+    await app.navigate('TaskDetail', { taskId: 'Shop' });
+
+    await pressControl(app, 'button', 'Delete task');
+    await pressControl(app, 'button', 'Delete');
+
+    expect(app.navigation.getCurrentRoute()?.name).toBe(expectedRouteName);
+  });
+
+  it.each(['Due', 'Category'])('opens the editor from the %s row', async (rowTitle) => {
+    const app = await renderTaggedBoard();
+    await app.navigate('TaskDetail', { taskId: 'Shop' });
+
+    await pressControl(app, 'button', rowTitle);
+
+    expect(app.navigation.getCurrentRoute()?.name).toBe('TaskEditor');
+  });
 });

@@ -68,7 +68,7 @@ export function TaskCard({
           {dueDate && (
             <Detail
               icon={dueDate.state === 'overdue' ? 'alert-circle' : 'calendar-clear-outline'}
-              text={dueDate.text}
+              text={isDone ? `Due ${dueDate.text}` : dueDate.text}
               color={dueDate.state ? DUE_COLORS[dueDate.state] : undefined}
               trailingIcon={task.repeatFrequency ? 'repeat' : undefined}
             />

@@ -16,14 +16,19 @@ interface ReminderRowProps {
 
 interface TaskPropertiesProps extends ReminderRowProps {
   categoryName: string | null;
+  onEdit: () => void;
 }
 
 /** The card with a task's due date, reminders, repeat, category and phase. */
-export function TaskProperties({ categoryName, ...rowProps }: TaskPropertiesProps): ReactNode {
+export function TaskProperties({
+  categoryName,
+  onEdit,
+  ...rowProps
+}: TaskPropertiesProps): ReactNode {
   const { task } = rowProps;
   return (
     <ListGroup>
-      <DueRow task={task} />
+      <DueRow task={task} onPress={onEdit} />
       {task.dueAt !== null && <ReminderRow {...rowProps} />}
       {task.repeatFrequency !== null && (
         <ListRow
@@ -31,6 +36,7 @@ export function TaskProperties({ categoryName, ...rowProps }: TaskPropertiesProp
           title="Repeat"
           value={REPEAT_LABELS[task.repeatFrequency]}
           valueColor="text"
+          onPress={onEdit}
         />
       )}
       <ListRow
@@ -38,6 +44,7 @@ export function TaskProperties({ categoryName, ...rowProps }: TaskPropertiesProp
         title="Category"
         value={categoryName ?? 'None'}
         valueColor={categoryName === null ? undefined : 'text'}
+        onPress={onEdit}
       />
       {task.phase !== null && (
         <ListRow icon="layers-outline" title="Phase" value={task.phase} valueColor="text" />
@@ -46,10 +53,17 @@ export function TaskProperties({ categoryName, ...rowProps }: TaskPropertiesProp
   );
 }
 
-function DueRow({ task: { dueAt, status } }: { task: Task }): ReactNode {
+interface DueRowProps {
+  task: Task;
+  onPress: () => void;
+}
+
+function DueRow({ task: { dueAt, status }, onPress }: DueRowProps): ReactNode {
   const now = useNow();
   const dateFormatter = useDateFormatter();
-  if (dueAt === null) return <ListRow icon="calendar-outline" title="Due" value="No date" />;
+  if (dueAt === null) {
+    return <ListRow icon="calendar-outline" title="Due" value="No date" onPress={onPress} />;
+  }
 
   const isOverdue = status !== 'done' && dueAt < now.toISOString();
   return (
@@ -59,6 +73,7 @@ function DueRow({ task: { dueAt, status } }: { task: Task }): ReactNode {
       title={isOverdue ? 'Overdue' : 'Due'}
       value={dateFormatter.formatRelativeDateTime(dueAt, now)}
       valueColor={isOverdue ? 'danger' : 'text'}
+      onPress={onPress}
     />
   );
 }

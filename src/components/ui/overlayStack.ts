@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useId, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useId, useSyncExternalStore } from 'react';
 import { BackHandler } from 'react-native';
 
 /** Ids of the open sheets and dialogs, bottom first. */
@@ -20,7 +21,10 @@ export function useTopOverlayId(): string | undefined {
   return useSyncExternalStore(subscribe, () => overlayIds.at(-1));
 }
 
-/** Registers an overlay while `isOpen`, routes Android's back button to it and returns its id. */
+/**
+ * Registers an overlay while `isOpen` and returns its id. Calls `onBack` for Android's back button,
+ * and when the overlay's screen loses focus, such as to a task that a reminder opens.
+ */
 export function useOverlay(isOpen: boolean, onBack: () => void): string {
   const id = useId();
   const handleBack = useEffectEvent(onBack);
@@ -37,6 +41,12 @@ export function useOverlay(isOpen: boolean, onBack: () => void): string {
       setOverlayIds(overlayIds.filter((overlayId) => overlayId !== id));
     };
   }, [id, isOpen]);
+
+  const navigation = use(NavigationContext);
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', () => handleBack()) : undefined),
+    [navigation, isOpen],
+  );
 
   return id;
 }

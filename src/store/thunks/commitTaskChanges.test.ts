@@ -1,5 +1,8 @@
+import * as taskQueries from '@/db/repositories/taskQueries';
+
 import { buildTestSubtasks, buildTestTask } from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
+import { boardActions } from '../slices/boardSlice';
 import { toggleSubtask } from './subtasks';
 import { createTasks, moveTask } from './tasks';
 import { runWithErrorToast } from './toast';
@@ -59,6 +62,16 @@ it('shows a move before its write and reverts it when the write fails', async ()
 
   expect([...doneCounts]).toEqual([1, 0]);
   expect(app.store.getState().toast.tone).toBe('error');
+});
+
+it('resolves a stored change when the next page of Done cannot be read', async () => {
+  const tasks = Array.from({ length: 60 }, () => buildTestTask({ status: 'done' }));
+  const app = await createTestStore({ tasks });
+  const { board } = app.store.getState();
+  app.dispatch(boardActions.setBoard({ ...board, columns: { ...board.columns, done: [] } }));
+  jest.spyOn(taskQueries, 'findDoneTasks').mockRejectedValueOnce(new Error('I/O error'));
+
+  await expect(app.dispatch(createTasks(buildNewTasks(1)))).resolves.toHaveLength(1);
 });
 
 describe('on a full disk', () => {

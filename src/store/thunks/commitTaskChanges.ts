@@ -71,7 +71,8 @@ export const commitTaskChanges =
       }
       void dispatch(reconcileReminders());
       if (nextBoard.columns.done.length < DONE_PAGE_SIZE / 2) {
-        await dispatch(appendDonePage(session));
+        // The changes are stored, so a failed read must not reject. The next commit reads again.
+        await dispatch(appendDonePage(session)).catch(() => undefined);
       }
       return changes;
     });
