@@ -12,7 +12,6 @@ import { FilterBar } from '@/components/Board/FilterBar';
 import { EmptyState, Screen } from '@/components/ui';
 import { BOTTOM_CONTROLS_HEIGHT } from '@/constants/layout';
 import { useBoard } from '@/hooks/useBoard';
-import { useResetKey } from '@/hooks/useResetKey';
 import { createStyleHook } from '@/theme';
 
 import { QuickAddComposer } from './QuickAddComposer';
@@ -21,7 +20,6 @@ import { ReminderBanner } from './ReminderBanner';
 export function BoardScreen(): ReactNode {
   const styles = useStyles();
   const board = useBoard();
-  const resetKey = useResetKey();
   const { content, filter, overlay, overlayStatus } = board;
 
   const header = (
@@ -88,7 +86,6 @@ export function BoardScreen(): ReactNode {
         onClose={board.closeOverlay}
       />
       <QuickAddComposer
-        key={resetKey}
         isOpen={overlay === 'quickAdd'}
         status={overlayStatus}
         onClose={board.closeOverlay}
