@@ -8,6 +8,10 @@ const DEV_IMPORTS = {
   regex: '^(\\.{1,2}/)+(dev|test|e2e|bench)/',
   message: 'Production code must not import dev/, test/, e2e/ or bench/.',
 };
+const DATE_FNS_ROOT_IMPORT = {
+  name: 'date-fns',
+  message: 'Import by subpath, as in date-fns/addDays. The root bundles every function.',
+};
 const RAW_TEXT_IMPORT = {
   name: 'react-native',
   importNames: ['Text', 'Alert'],
@@ -28,7 +32,10 @@ function restrictLayers(files, layers, { paths = [], patterns = [] } = {}) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths, patterns: [DEV_IMPORTS, layerImports, ...patterns] },
+        {
+          paths: [DATE_FNS_ROOT_IMPORT, ...paths],
+          patterns: [DEV_IMPORTS, layerImports, ...patterns],
+        },
       ],
     },
   };
@@ -58,7 +65,12 @@ module.exports = defineConfig([
   {
     files: ['index.ts', 'src/**'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [DATE_FNS_ROOT_IMPORT], patterns: [DEV_IMPORTS] },
+      ],
+    },
   },
   restrictLayers(['src/screens/**'], ['store', 'db', 'api', 'services'], {
     paths: [RAW_TEXT_IMPORT],

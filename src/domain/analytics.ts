@@ -1,4 +1,8 @@
-import { addDays, getISODay, lightFormat, parseISO, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { DAY_MS } from '@/constants/time';
 

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/native';
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 import { type RefObject, useCallback, useRef, useState } from 'react';
 
 import { useNow } from '@/components/Clock/ClockContext';
