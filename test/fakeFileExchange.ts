@@ -1,6 +1,6 @@
 import type { FileExchange } from '@/services/fileExchange';
 
-export interface FakeFile {
+interface FakeFile {
   name: string;
   text: string;
   /** Defaults to the UTF-8 length of `text`. */

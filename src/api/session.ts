@@ -9,7 +9,7 @@ import { type TokenPair, tokenPairSchema } from './responseSchemas';
 const INSTALL_ID_KEY = 'installId';
 const REFRESH_TOKEN_KEY = 'refreshToken';
 
-export interface Session {
+interface ApiSession {
   /** Sends the request with the access token, and once more with a new token after a 401. */
   post<Data>(
     request: PostRequest<Data>,
@@ -27,7 +27,7 @@ function waitForAbort(signal: AbortSignal | undefined): Promise<RequestResult<ne
 }
 
 /** Authenticates as this install. Nothing is stored or sent before the first request. */
-export function createSession(post: PostFunction, storage: SecureStorage): Session {
+export function createSession(post: PostFunction, storage: SecureStorage): ApiSession {
   let accessToken: string | null = null;
   let pendingRenewal: Promise<RequestResult<string>> | null = null;
 

@@ -4,14 +4,13 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { DAY_MS } from '@/constants/time';
+import { DAY_MS, DAYS_PER_WEEK } from '@/constants/time';
 
 import type { Category } from './category';
 import { PRIORITIES, type Priority, TASK_STATUSES, type TaskStatus } from './task';
 
 export const RANGE_OPTIONS = [7, 30, 90] as const;
 export const MAX_RANGE_DAYS = 90;
-const DAYS_PER_WEEK = 7;
 
 export type RangeDays = (typeof RANGE_OPTIONS)[number];
 

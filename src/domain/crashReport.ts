@@ -1,7 +1,7 @@
 // An error's message and name can hold task text, and a path can identify the install. This module
 // therefore copies only values that match a fixed list or a strict pattern.
 
-export interface StackFrame {
+interface StackFrame {
   functionName: string | null;
   fileName: string | null;
   line: number | null;

@@ -13,7 +13,7 @@ export interface PlanTask extends TaskDraft {
   dependsOn: string[];
 }
 
-export interface PlanPhase {
+interface PlanPhase {
   name: string;
   /** Local midnight. */
   startDay: Date;

@@ -1,4 +1,5 @@
 export const TASK_STATUSES = ['todo', 'in_progress', 'blocked', 'done'] as const;
+export const OPEN_STATUSES = TASK_STATUSES.filter((status) => status !== 'done');
 export const PRIORITIES = ['high', 'medium', 'low'] as const;
 export const TASK_SOURCES = ['manual', 'share', 'ai', 'voice'] as const;
 export const REPEAT_FREQUENCIES = ['daily', 'weekdays', 'weekly', 'monthly', 'yearly'] as const;

@@ -27,6 +27,11 @@ export function normalizeName(name: string): string {
   return name.trim().toLowerCase().normalize('NFC');
 }
 
+/** Replaces pasted line breaks with a space, for an input that wraps but holds one line. */
+export function replaceLineBreaks(text: string): string {
+  return text.replace(/[\r\n]+/g, ' ');
+}
+
 /** Returns "1 task" or "2 tasks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;

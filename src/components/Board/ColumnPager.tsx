@@ -24,7 +24,7 @@ interface ColumnPagerProps {
   onSelect: (columnIndex: number) => void;
 }
 
-function formatCount(count: number): string {
+function abbreviateCount(count: number): string {
   return count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
 }
 
@@ -60,7 +60,7 @@ export function ColumnPager({
           >
             <StatusIcon status={status} size={16} />
             <Text variant="label" weight="bold" maxFontSizeMultiplier={MAX_COUNT_SCALE} isTabular>
-              {formatCount(taskCount)}
+              {abbreviateCount(taskCount)}
             </Text>
           </PressableScale>
         ))}

@@ -11,6 +11,7 @@ import {
   PriorityBadge,
   Text,
 } from '@/components/ui';
+import { isOverdue } from '@/domain/dueDate';
 import type { PlanTask } from '@/domain/plan';
 import { formatCount } from '@/domain/text';
 import { createStyleHook } from '@/theme';
@@ -54,7 +55,7 @@ export function PlanTaskRow({
   if (dueAt !== null) {
     const text = (isDetailed ? formatRelativeDateTime : formatDueDate)(dueAt, now);
     details.push(
-      dueAt < now.toISOString()
+      isOverdue(task, now)
         ? { icon: 'alert-circle', text: `${text} (past)`, color: 'danger' }
         : { icon: 'calendar-outline', text },
     );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card, FieldMessage, TextInput } from '@/components/ui';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/constants/limits';
 import type { ShareDraft } from '@/domain/shareDraft';
+import { replaceLineBreaks } from '@/domain/text';
 import { createStyleHook } from '@/theme';
 
 import { LinkCard } from './LinkCard';
@@ -43,7 +44,7 @@ export function ShareTextCard({
           weight="semibold"
           placeholder="Title"
           value={title}
-          onChangeText={(text) => onChange({ title: text.replace(/[\r\n]+/g, ' ') })}
+          onChangeText={(text) => onChange({ title: replaceLineBreaks(text) })}
           multiline
           scrollEnabled={false}
           submitBehavior="blurAndSubmit"

@@ -4,6 +4,7 @@ import { Icon, ListGroup, ListRow, Sheet, TextField } from '@/components/ui';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/constants/limits';
 import { type Category, categoryNameSchema } from '@/domain/category';
 import { appendName, filterLabels, includesName, resolveName } from '@/domain/labelNames';
+import { findValidationError } from '@/domain/text';
 
 interface CategoryFieldProps {
   /** The stored categories. */
@@ -44,9 +45,7 @@ function CategoryPicker({ categories, value, onChange }: CategoryFieldProps): Re
   const matchingNames = filterLabels(choices, text).map(({ name }) => name);
 
   const typedName = resolveName(choices, text);
-  const error = typedName
-    ? categoryNameSchema.safeParse(typedName).error?.issues[0]?.message
-    : undefined;
+  const error = typedName ? findValidationError(categoryNameSchema, typedName) : undefined;
   const isValid = typedName !== '' && error === undefined;
 
   return (

@@ -5,17 +5,17 @@ import { CheckboxMark, FieldMessage, Icon, TextInput, type TextInputProps } from
 import { MAX_SUBTASK_TITLE_LENGTH } from '@/constants/limits';
 import type { Subtask } from '@/domain/task';
 import { subtaskTitleSchema } from '@/domain/taskDraft';
+import { findValidationError, replaceLineBreaks } from '@/domain/text';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { useTheme } from '@/theme';
 
-import { joinLines } from './singleLine';
 import { useSubtaskRowStyles } from './SubtaskRow.styles';
 import { DISCARD_CHANGES_QUESTION } from './useTaskForm';
 
 /** Empty text is not an error here: it cancels the edit. */
 function findTitleError(text: string): string | undefined {
   if (text.trim() === '') return undefined;
-  return subtaskTitleSchema.safeParse(text).error?.issues[0]?.message;
+  return findValidationError(subtaskTitleSchema, text);
 }
 
 /** When the user leaves the screen, submits valid `text` and asks before discarding invalid `text`. */
@@ -94,7 +94,7 @@ export function RenameSubtaskRow({ subtask, onRename, onClose }: RenameSubtaskRo
       multiline
       returnKeyType="done"
       submitBehavior="blurAndSubmit"
-      onChangeText={(nextText) => setText(joinLines(nextText))}
+      onChangeText={(nextText) => setText(replaceLineBreaks(nextText))}
       onBlur={() => void submitText()}
     />
   );

@@ -11,6 +11,7 @@ import {
   resolveName,
 } from '@/domain/labelNames';
 import { type Tag, tagNameSchema } from '@/domain/tag';
+import { findValidationError } from '@/domain/text';
 import { createStyleHook } from '@/theme';
 
 /** Unselected tags after this many are hidden until the user expands the list. */
@@ -37,7 +38,7 @@ interface TagEntry {
 }
 
 function findNameError(name: string): string | undefined {
-  return tagNameSchema.safeParse(name).error?.issues[0]?.message;
+  return findValidationError(tagNameSchema, name);
 }
 
 /** Chips that select stored tags, and an input for a new one. It draws no heading. */

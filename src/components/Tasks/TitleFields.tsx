@@ -4,9 +4,9 @@ import { type TextInputInstance, View } from 'react-native';
 
 import { FieldMessage, TextInput } from '@/components/ui';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '@/constants/limits';
+import { replaceLineBreaks } from '@/domain/text';
 import { createStyleHook } from '@/theme';
 
-import { joinLines } from './singleLine';
 import type { TaskFormControl } from './useTaskForm';
 
 interface TitleFieldsProps {
@@ -42,7 +42,7 @@ export function TitleFields({ control, shouldFocusTitle }: TitleFieldsProps): Re
               multiline
               returnKeyType="next"
               submitBehavior="submit"
-              onChangeText={(text) => onChange(joinLines(text))}
+              onChangeText={(text) => onChange(replaceLineBreaks(text))}
               onSubmitEditing={() => descriptionRef.current?.focus()}
               {...focusProps}
               style={styles.title}

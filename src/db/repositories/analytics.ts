@@ -8,14 +8,12 @@ import {
   getHistoryDays,
   type RangeDays,
 } from '@/domain/analytics';
-import { TASK_STATUSES } from '@/domain/task';
+import { OPEN_STATUSES } from '@/domain/task';
 
 import type { Session } from '../database';
 import { tasks } from '../schema';
 import { countLabelUses } from './labelEditing';
 import { findLabels } from './labels';
-
-const OPEN_STATUSES = TASK_STATUSES.filter((status) => status !== 'done');
 
 /** A clock that was set back can put `completed_at` before `created_at`. That counts as 0. */
 const CYCLE_TIME_MS = sql`

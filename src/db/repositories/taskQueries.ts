@@ -1,7 +1,7 @@
 import { and, count, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { BoardFilter } from '@/domain/boardFilter';
-import { type Task, TASK_STATUSES } from '@/domain/task';
+import { OPEN_STATUSES, type Task } from '@/domain/task';
 import type { SortKey } from '@/domain/taskOrder';
 
 import type { Session } from '../database';
@@ -52,8 +52,7 @@ export async function findStoredTaskIds(
 }
 
 export function findOpenTasks(session: Session): Promise<Task[]> {
-  const openStatuses = TASK_STATUSES.filter((status) => status !== 'done');
-  return findTasks(session, inArray(tasks.status, openStatuses));
+  return findTasks(session, inArray(tasks.status, OPEN_STATUSES));
 }
 
 /** Returns the tasks whose `dependsOn` includes `taskId`. */

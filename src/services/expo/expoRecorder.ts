@@ -33,7 +33,7 @@ const RECORDING_OPTIONS = {
   isMeteringEnabled: true,
 };
 
-interface Session {
+interface RecordingSession {
   recorder: AudioRecorder;
   durationMs: number;
   stopMonitoring(): void;
@@ -44,8 +44,8 @@ function convertToLevel(decibels = SILENCE_DECIBELS): number {
 }
 
 /** Reports levels until the recording ends, then reports once why it ended. */
-function monitorRecorder(recorder: AudioRecorder, listeners: RecordingListeners): Session {
-  const session: Session = { recorder, durationMs: 0, stopMonitoring };
+function monitorRecorder(recorder: AudioRecorder, listeners: RecordingListeners): RecordingSession {
+  const session: RecordingSession = { recorder, durationMs: 0, stopMonitoring };
 
   function stopMonitoring(): void {
     clearInterval(levelTimer);
@@ -119,9 +119,9 @@ async function createRecording(source: File, durationMs: number): Promise<Record
 
 export function createExpoRecorder(): Recorder {
   const callQueue = new PQueue({ concurrency: 1 });
-  let activeSession: Session | null = null;
+  let activeSession: RecordingSession | null = null;
 
-  function takeSession(): Session | null {
+  function takeSession(): RecordingSession | null {
     const session = activeSession;
     activeSession = null;
     session?.stopMonitoring();
