@@ -5,12 +5,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { Task } from '@/domain/task';
 
+import { pressButton } from './controls';
 import type { TestOptions } from './createTestStore';
 import { renderApp, type RenderedApp } from './renderApp';
-
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function pressRadio(name: string) {
   await fireEvent.press(await screen.findByRole('radio', { name }));

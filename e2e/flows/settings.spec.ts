@@ -1,13 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from '../fixtures';
+import { getButton } from '../taskScreens';
 
 const LIGHT_BACKGROUND = 'rgb(248, 249, 250)';
 const DARK_BACKGROUND = 'rgb(18, 18, 18)';
 /** Longer than a sheet's animation, and than the fling in which Chromium ignores a tap. */
 const SETTLE_MS = 800;
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test.beforeEach(async ({ app, page }) => {
   await app.open({

@@ -1,14 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
+import { getButton } from '../taskScreens';
 
 const tapTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
-const tapButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).tap();
 
 async function sendPrompt(page: Page, prompt: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Request' }).fill(prompt);
-  await tapButton(page, 'Send');
+  await getButton(page, 'Send').tap();
 }
 
 test('paywall', async ({ app, page }) => {
@@ -16,7 +15,7 @@ test('paywall', async ({ app, page }) => {
   await tapTab(page, 'Assistant');
   await app.captureScreen('paywall');
   await app.dev.evaluate((dev) => void (dev.billing.purchaseOutcome = 'pending'));
-  await tapButton(page, 'Start 3-day free trial');
+  await getButton(page, 'Start 3-day free trial').tap();
   await app.captureScreen('paywall-pending');
 
   await tapTab(page, 'Settings');
@@ -26,7 +25,7 @@ test('paywall', async ({ app, page }) => {
   await app.captureScreen('subscription-trial');
 
   await app.dev.evaluate((dev) => dev.billing.expireSubscription());
-  await tapButton(page, 'Subscribe');
+  await getButton(page, 'Subscribe').tap();
   await app.captureScreen('paywall-expired');
 });
 
@@ -61,10 +60,10 @@ test('assistant', async ({ app, page }) => {
   await sendPrompt(page, 'Launch my portfolio site in a month. I can work on weekday evenings.');
   await expect(page.getByRole('progressbar', { name: 'Checking dates and order' })).toBeVisible();
   await app.captureScreen('assistant-pending');
-  await tapButton(page, 'Cancel');
+  await getButton(page, 'Cancel').tap();
 
   await page.route('**/ai/run', (route) => route.fulfill({ status: 504 }));
-  await tapButton(page, 'Send');
+  await getButton(page, 'Send').tap();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await app.captureScreen('assistant-failed');
 

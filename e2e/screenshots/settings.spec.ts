@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { test } from '../fixtures';
+import { getButton } from '../taskScreens';
 
-const tapButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).tap();
 const openSettings = (page: Page) => page.getByRole('tab', { name: 'Settings' }).tap();
 const tapFirstLabel = (page: Page) =>
   page
@@ -25,22 +24,22 @@ for (const [variant, options] of Object.entries(VARIANTS)) {
     await openSettings(page);
     await app.captureScreen(`settings-${variant}`);
 
-    await tapButton(page, 'Tags');
+    await getButton(page, 'Tags').tap();
     await app.captureScreen(`settings-tags-${variant}`);
     await tapFirstLabel(page);
     await app.captureScreen(`settings-tag-editor-${variant}`);
-    await tapButton(page, 'Close');
-    await tapButton(page, 'Back');
+    await getButton(page, 'Close').tap();
+    await getButton(page, 'Back').tap();
 
-    await tapButton(page, 'Categories');
+    await getButton(page, 'Categories').tap();
     await app.captureScreen(`settings-categories-${variant}`);
-    await tapButton(page, 'Back');
+    await getButton(page, 'Back').tap();
 
-    await tapButton(page, 'Privacy');
+    await getButton(page, 'Privacy').tap();
     await app.captureScreen(`settings-privacy-${variant}`);
-    await tapButton(page, 'Back');
+    await getButton(page, 'Back').tap();
 
-    await tapButton(page, 'Delete all data');
+    await getButton(page, 'Delete all data').tap();
     await app.captureScreen(`settings-delete-all-${variant}`);
   });
 }
@@ -54,12 +53,12 @@ test('settings: notifications denied', async ({ app, page }) => {
 test('settings: no tags, then an invalid name', async ({ app, page }) => {
   await app.open();
   await openSettings(page);
-  await tapButton(page, 'Tags');
+  await getButton(page, 'Tags').tap();
   await app.captureScreen('settings-tags-empty');
 
-  await tapButton(page, 'Add a tag');
+  await getButton(page, 'Add a tag').tap();
   await app.captureScreen('settings-tag-editor-new');
   await page.getByRole('textbox', { name: 'Name' }).fill('things to do before the holidays start');
-  await tapButton(page, 'Add tag');
+  await getButton(page, 'Add tag').tap();
   await app.captureScreen('settings-tag-editor-error');
 });

@@ -4,6 +4,7 @@ import type { TaskProposal } from '@/domain/taskProposal';
 
 import { buildTestTag } from '../../test/builders';
 import { buildProposedTask, buildTaskProposal } from '../../test/cannedResponses';
+import { pressButton } from '../../test/controls';
 import { renderApp, type RenderedApp } from '../../test/renderApp';
 import {
   enterText,
@@ -11,7 +12,6 @@ import {
   getRouteName,
   mockBackButton,
   pickDate,
-  pressButton,
   pressRadio,
 } from '../../test/taskScreens';
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTestTag, buildTestTask } from '../../test/builders';
+import { pressControl } from '../../test/controls';
 import { renderApp } from '../../test/renderApp';
 
 async function openSearch() {
@@ -38,9 +39,9 @@ it('shows a match in the notes and opens its task', async () => {
 });
 
 it('searches for a tag from its chip', async () => {
-  await openSearch();
+  const app = await openSearch();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'home' }));
+  await pressControl(app, 'button', 'home');
 
   expect(await screen.findByRole('button', { name: /^Paint the hall/ })).toBeOnTheScreen();
 });
@@ -61,7 +62,7 @@ it('offers a retry when the query fails', async () => {
   await typeQuery(app, 'cafe');
   await driver.exec('ALTER TABLE unavailable RENAME TO task_search');
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressControl(app, 'button', 'Try again');
 
   expect(await screen.findByText('1 task')).toBeOnTheScreen();
 });

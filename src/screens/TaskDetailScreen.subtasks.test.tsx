@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { buildTestSubtasks, buildTestTask } from '../../test/builders';
+import { pressButton } from '../../test/controls';
 import type { RenderedApp } from '../../test/renderApp';
 import {
   enterText,
@@ -9,7 +10,6 @@ import {
   firePan,
   getRouteName,
   openTaskDetail,
-  pressButton,
 } from '../../test/taskScreens';
 
 const task = buildTestTask({

@@ -11,14 +11,9 @@ import {
   getTimestampInDays,
   getTimestampInHours,
 } from '../../test/builders';
+import { pressButton } from '../../test/controls';
 import { createPlatformServices, renderApp } from '../../test/renderApp';
-import {
-  failTaskWrites,
-  getRouteName,
-  openTaskDetail,
-  pressButton,
-  pressRadio,
-} from '../../test/taskScreens';
+import { failTaskWrites, getRouteName, openTaskDetail, pressRadio } from '../../test/taskScreens';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
+import { pressButton } from '../../test/controls';
 import { renderApp } from '../../test/renderApp';
 import {
   enterText,
@@ -8,7 +9,6 @@ import {
   getRouteName,
   mockBackButton,
   openNewTaskEditor,
-  pressButton,
   pressRadio,
 } from '../../test/taskScreens';
 

@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { deleteTask, updateTask } from '@/store/thunks/tasks';
 
 import { buildTestTag, buildTestTask, getTimestampInDays } from '../../test/builders';
+import { pressButton } from '../../test/controls';
 import { renderApp } from '../../test/renderApp';
 import {
   enterText,
@@ -11,7 +12,6 @@ import {
   getRouteName,
   openNewTaskEditor,
   openTaskDetail,
-  pressButton,
   pressRadio,
   saveTask,
 } from '../../test/taskScreens';

@@ -6,18 +6,14 @@ import { updateTask } from '@/store/thunks/tasks';
 
 import { setAppState } from '../appState';
 import { buildTestTask, getTimestampInDays } from '../builders';
+import { pressControl } from '../controls';
 import { renderApp, type RenderedApp } from '../renderApp';
 
 let app: RenderedApp;
 
-async function pressControl(role: string, name: string) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-  await app.waitForIdle();
-}
-
 async function openAnalytics(tasks: Task[]) {
   app = await renderApp({ tasks });
-  await pressControl('tab', 'Analytics');
+  await pressControl(app, 'tab', 'Analytics');
 }
 
 async function completeTask(taskId: string) {
@@ -53,7 +49,7 @@ it('shows the figures of the selected range', async () => {
     buildDoneTask(20, { createdAt: getTimestampInDays(-23), dueAt: getTimestampInDays(-21) }),
   ]);
 
-  await pressControl('radio', '30 days');
+  await pressControl(app, 'radio', '30 days');
 
   expect(screen.getByText('Dec 13 – Jan 11')).toBeOnTheScreen();
   for (const label of ['Completed: 2', 'Days to Done: 2.0', 'On time: 50%']) {
@@ -79,7 +75,7 @@ it('shows the empty state with the board’s counts, and offers a longer range',
   expect(screen.getByText('Nothing completed in the last 7 days')).toBeOnTheScreen();
   expect(screen.getByLabelText('High 1, Medium 0, Low 0')).toBeOnTheScreen();
 
-  await pressControl('button', 'Show the last 90 days');
+  await pressControl(app, 'button', 'Show the last 90 days');
 
   expect(screen.getByLabelText('Completed: 1')).toBeOnTheScreen();
 });
@@ -94,13 +90,13 @@ it('stays current as tasks change', async () => {
 
 it('runs no query while its tab is hidden, and catches up on return', async () => {
   await openAnalytics([buildTestTask({ id: 'a' })]);
-  await pressControl('tab', 'Settings');
+  await pressControl(app, 'tab', 'Settings');
   const query = jest.spyOn(analyticsRepository, 'findAnalyticsReport');
 
   await completeTask('a');
   expect(query).not.toHaveBeenCalled();
 
-  await pressControl('tab', 'Analytics');
+  await pressControl(app, 'tab', 'Analytics');
   expect(query).toHaveBeenCalledTimes(1);
   expect(screen.getByText('1 · Today')).toBeOnTheScreen();
 });
@@ -121,7 +117,7 @@ it('offers a retry when the query fails', async () => {
   jest.spyOn(analyticsRepository, 'findAnalyticsReport').mockRejectedValueOnce(new Error('I/O'));
   await openAnalytics([buildDoneTask(0)]);
 
-  await pressControl('button', 'Try again');
+  await pressControl(app, 'button', 'Try again');
 
   expect(screen.getByText('1 · Today')).toBeOnTheScreen();
 });

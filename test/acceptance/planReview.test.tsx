@@ -1,8 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildProposedTask, buildTaskProposal } from '../cannedResponses';
+import { pressButton } from '../controls';
 import { renderPremiumApp } from '../renderPremiumApp';
-import { enterText, pressButton } from '../taskScreens';
+import { enterText } from '../taskScreens';
 import { setTimeZone } from '../timeZone';
 
 const PROMPT = 'call the dentist tomorrow at 5pm';

@@ -2,15 +2,9 @@ import { screen, within } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 
+import { pressButton } from '../controls';
 import { renderApp } from '../renderApp';
-import {
-  enterText,
-  getRouteName,
-  pickDate,
-  pressButton,
-  pressRadio,
-  saveTask,
-} from '../taskScreens';
+import { enterText, getRouteName, pickDate, pressRadio, saveTask } from '../taskScreens';
 
 async function startTask(title: string) {
   const app = await renderApp();

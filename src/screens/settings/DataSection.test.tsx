@@ -1,18 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../../test/controls';
 import { EXPORT_V1 } from '../../../test/exportFixture';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
 
 let app: RenderedApp;
 
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-  await app.waitForIdle();
-}
-
 async function pickText(text: string, buttonName = 'Import') {
   app.services.files.setFileToPick({ name: 'backup.json', text });
-  await pressButton(buttonName);
+  await pressControl(app, 'button', buttonName);
 }
 
 beforeEach(async () => {
@@ -21,7 +17,7 @@ beforeEach(async () => {
 });
 
 it('offers the export in the share sheet', async () => {
-  await pressButton('Export data');
+  await pressControl(app, 'button', 'Export data');
 
   expect(app.services.files.sharedFiles).toMatchObject([
     { name: expect.stringMatching(/^lanewise-\d{4}-\d\d-\d\d\.json$/) },
@@ -34,7 +30,7 @@ it.each([
 ])('says so when the system dialog of %s fails', async (buttonName, message) => {
   app.services.files.setError(new Error('Unavailable'));
 
-  await pressButton(buttonName);
+  await pressControl(app, 'button', buttonName);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -44,7 +40,7 @@ it('previews a file, and imports it only after confirmation', async () => {
   expect(await screen.findByText('New tasks')).toBeOnTheScreen();
   expect(await app.getStoredTasks()).toEqual([]);
 
-  await pressButton('Import 4 tasks');
+  await pressControl(app, 'button', 'Import 4 tasks');
 
   expect(await screen.findByText('Imported 4 tasks')).toBeOnTheScreen();
   expect(await app.getStoredTasks()).toHaveLength(4);
@@ -64,11 +60,11 @@ it('keeps the preview after a failed save, for another attempt', async () => {
   await driver.exec(`CREATE TRIGGER fail BEFORE INSERT ON tasks
     BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`);
   await pickText(EXPORT_V1);
-  await pressButton('Import 4 tasks');
+  await pressControl(app, 'button', 'Import 4 tasks');
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   await driver.exec('DROP TRIGGER fail');
 
-  await pressButton('Try again');
+  await pressControl(app, 'button', 'Try again');
 
   expect(await screen.findByText('Imported 4 tasks')).toBeOnTheScreen();
 });
