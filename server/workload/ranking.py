@@ -1,7 +1,8 @@
 """The ranked "Do next" list."""
 
 import math
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import lru_cache
@@ -62,15 +63,9 @@ class Recommendation:
 def rank_tasks(board: Board, days: Sequence[Day]) -> list[Recommendation]:
     """Return the most urgent tasks first. A blocked task only ever gets Action.UNBLOCK."""
     busiest_offset = find_busiest_overloaded_offset(days)
-
-    def get_sort_key(task: BoardTask) -> tuple[int, float]:
-        # Local datetimes compare by wall clock, which is wrong in a repeated DST hour.
-        due_timestamp = task.deadline.local_due_at.timestamp() if task.deadline else math.inf
-        return -_compute_urgency(task, busiest_offset), due_timestamp
-
     recommendations: list[Recommendation] = []
     unblock_count = 0
-    for task in sorted(board.tasks, key=get_sort_key):
+    for task in _iterate_by_urgency(board, busiest_offset):
         is_blocked = task.status is OpenStatus.BLOCKED
         unblock_count += is_blocked
         if is_blocked and unblock_count > MAX_UNBLOCK_COUNT:
@@ -80,6 +75,20 @@ def rank_tasks(board: Board, days: Sequence[Day]) -> list[Recommendation]:
         if len(recommendations) == MAX_RECOMMENDATION_COUNT:
             break
     return recommendations
+
+
+def _iterate_by_urgency(board: Board, busiest_offset: int | None) -> Iterator[BoardTask]:
+    """Yield the most urgent tasks first, and those of equal urgency by due time."""
+    tasks_by_urgency: dict[int, list[BoardTask]] = defaultdict(list)
+    for task in board.tasks:
+        tasks_by_urgency[_compute_urgency(task, busiest_offset)].append(task)
+    for urgency in sorted(tasks_by_urgency, reverse=True):
+        yield from sorted(tasks_by_urgency[urgency], key=_get_due_timestamp)
+
+
+def _get_due_timestamp(task: BoardTask) -> float:
+    # Local datetimes compare by wall clock, which is wrong in a repeated DST hour.
+    return task.deadline.local_due_at.timestamp() if task.deadline else math.inf
 
 
 def _compute_urgency(task: BoardTask, busiest_offset: int | None) -> int:

@@ -6,6 +6,8 @@ from typing import Annotated, Any, Self
 from zoneinfo import ZoneInfo, available_timezones
 
 import pydantic
+from drf_spectacular.extensions import OpenApiSerializerExtension
+from drf_spectacular.plumbing import ResolvedComponent
 from drf_spectacular.utils import extend_schema_field
 from pydantic.alias_generators import to_camel
 from rest_framework import serializers
@@ -21,15 +23,19 @@ NullableInstant = Annotated[
 ]
 Count = Annotated[int, pydantic.Field(strict=True, ge=0, le=1_000_000)]
 
+COMPONENT_REFERENCE = "#/components/schemas/{model}"
+
 _INSTANT_ADAPTER: pydantic.TypeAdapter[datetime] = pydantic.TypeAdapter(Instant)
 
 
-class OpenTask(pydantic.BaseModel):
+# A BaseModel would need several times the memory per task, and a conversion to tasks.OpenTask.
+@pydantic.dataclasses.dataclass(
+    slots=True, config=pydantic.ConfigDict(alias_generator=to_camel, extra="forbid")
+)
+class OpenTask(tasks.OpenTask):
     """The summary of one open task. Any other property is rejected."""
 
-    model_config = pydantic.ConfigDict(alias_generator=to_camel, extra="forbid")
-
-    title: str = pydantic.Field(min_length=1, max_length=MAX_TITLE_LENGTH)
+    title: Annotated[str, pydantic.Field(min_length=1, max_length=MAX_TITLE_LENGTH)]
     status: tasks.OpenStatus
     priority: tasks.Priority
     due_at: NullableInstant
@@ -48,6 +54,22 @@ _OPEN_TASKS_ADAPTER: pydantic.TypeAdapter[list[OpenTask]] = pydantic.TypeAdapter
 )
 
 
+class OpenTaskSchemaExtension(OpenApiSerializerExtension):
+    """drf-spectacular describes pydantic's models, but not its dataclasses."""
+
+    target_class = OpenTask
+
+    def get_name(self, auto_schema: Any, direction: Any) -> str:
+        return OpenTask.__name__
+
+    def map_serializer(self, auto_schema: Any, direction: Any) -> dict[str, Any]:
+        schema = pydantic.TypeAdapter(OpenTask).json_schema(ref_template=COMPONENT_REFERENCE)
+        for name, definition in schema.pop("$defs").items():
+            component = ResolvedComponent(name, ResolvedComponent.SCHEMA, definition, name)
+            auto_schema.registry.register_on_missing(component)
+        return schema
+
+
 @extend_schema_field(OpenTask)  # type: ignore[arg-type]
 class _OpenTaskSchemaField(serializers.DictField):
     """Only describes the items of OpenTaskListField in the OpenAPI schema."""
@@ -58,12 +80,11 @@ class OpenTaskListField(serializers.ListField):
 
     child = _OpenTaskSchemaField()
 
-    def to_internal_value(self, data: object) -> list[tasks.OpenTask]:
+    def to_internal_value(self, data: object) -> list[OpenTask]:
         try:
-            summaries = _OPEN_TASKS_ADAPTER.validate_python(data)
+            return _OPEN_TASKS_ADAPTER.validate_python(data)
         except pydantic.ValidationError as error:
             raise _convert_validation_error(error) from None
-        return [tasks.OpenTask(**vars(summary)) for summary in summaries]
 
 
 @extend_schema_field({"type": "string", "format": "date-time"})
