@@ -12,7 +12,7 @@ import { NewTaskCard } from './NewTaskCard';
 import { VoiceWelcome } from './VoiceWelcome';
 
 /** Keeps the buttons of the newest card above the toast that confirms an earlier one. */
-const TOAST_CLEARANCE = 84;
+const TOAST_CLEARANCE = 100;
 
 interface ConversationProps {
   entries: VoiceEntry[];
