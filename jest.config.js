@@ -46,6 +46,8 @@ module.exports = {
   // With a cold cache, a test also waits for Babel to compile the modules that it loads.
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
+  // On a busy machine, a worker with a large heap needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       ...sharedConfig,

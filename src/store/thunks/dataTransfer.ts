@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { v4 as createId } from 'uuid';
 
 import { findUserData, writeImportPlan } from '@/db/repositories/dataTransfer';
