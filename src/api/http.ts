@@ -5,7 +5,7 @@ import type { RequestFailure, RequestResult } from '@/domain/requestFailure';
 import type { AppConfig } from '@/services/config';
 import type { Network } from '@/services/network';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface PostRequest<Data> {
   path: string;

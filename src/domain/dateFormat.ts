@@ -36,6 +36,11 @@ export interface DateFormatter {
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+/** Returns local noon of a `YYYY-MM-DD` date, which no DST transition moves to another day. */
+export function parseLocalDay(date: string): Date {
+  return new Date(`${date}T12:00:00`);
+}
+
 type FormatFunction = (instant: Instant) => string;
 
 export function createDateFormatter(options: DateFormatOptions): DateFormatter {

@@ -1,9 +1,8 @@
 // The server sends kinds and figures. They are worded here, in the device's date format.
-import { parseISO } from 'date-fns/parseISO';
 
 import { DAYS_PER_WEEK } from '@/constants/time';
 
-import type { DateFormatter } from './dateFormat';
+import { type DateFormatter, parseLocalDay } from './dateFormat';
 import { formatCount } from './text';
 import type { WorkloadReport } from './workloadReport';
 import type { NextTask, Recommendation, ReviewedTask } from './workloadReview';
@@ -18,13 +17,8 @@ export const TASK_STATE_LABELS: Record<Exclude<ReviewedTask['state'], 'unchanged
   deleted: 'Deleted since this report',
 };
 
-/** Returns local noon of a `YYYY-MM-DD` date. */
-export function parseReportDate(date: string): Date {
-  return parseISO(`${date}T12:00`);
-}
-
 function describeDays(dates: string[], formatter: DateFormatter, now: Date): string {
-  const names = dates.map(parseReportDate).map((day) => {
+  const names = dates.map(parseLocalDay).map((day) => {
     const dayOffset = formatter.getDayOffset(day, now);
     if (dayOffset === 0) return 'today';
     return dayOffset < DAYS_PER_WEEK ? formatter.formatWeekday(day) : formatter.formatMonthDay(day);

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useServices } from '@/components/App/ServicesContext';
 import type { SubtaskHandlers } from '@/components/Tasks/SubtaskList';
 import { playSuccessHaptic, useConfirm } from '@/components/ui';
 import type { Session } from '@/db/database';
@@ -11,7 +10,7 @@ import type { Tag } from '@/domain/tag';
 import type { Task, TaskStatus } from '@/domain/task';
 import { formatCount } from '@/domain/text';
 import { selectCategories, selectTagsById } from '@/store/selectors';
-import { toastActions } from '@/store/slices/toastSlice';
+import { openSystemSettings, openUrl } from '@/store/thunks/externalPages';
 import { reconcileReminders, requestReminderPermission } from '@/store/thunks/reminders';
 import {
   addSubtask,
@@ -72,7 +71,6 @@ function describeDeletion({ title, subtasks }: Task): string {
 
 export function useTaskDetail(taskId: string): TaskDetailModel {
   const navigation = useNavigation();
-  const { device } = useServices();
   const dispatch = useAppDispatch();
   const runThunk = useRunThunk();
   const confirm = useConfirm();
@@ -114,15 +112,9 @@ export function useTaskDetail(taskId: string): TaskDetailModel {
     else setDeletedTask(null);
   }
 
-  function openUrl(url: string): void {
-    device.openUrl(url).catch(() => {
-      dispatch(toastActions.showToast({ message: 'That link couldn’t be opened.', tone: 'error' }));
-    });
-  }
-
   const blockerResolvers: Record<ReminderBlocker, () => void> = {
     off: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Settings' })),
-    denied: () => void runThunk(() => device.openSystemSettings()),
+    denied: () => void dispatch(openSystemSettings()),
     undetermined: () => void runThunk(requestReminderPermission()),
     failed: () => void runThunk(reconcileReminders('launch')),
   };
@@ -145,7 +137,7 @@ export function useTaskDetail(taskId: string): TaskDetailModel {
     resolveReminderBlocker: (blocker) => blockerResolvers[blocker](),
     openEditor: () => navigation.navigate('TaskEditor', { taskId }),
     openTask,
-    openUrl,
+    openUrl: (url) => void dispatch(openUrl(url)),
     confirmDelete: () => void confirmDelete(),
   };
 }

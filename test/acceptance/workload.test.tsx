@@ -6,6 +6,7 @@ import { deleteTask } from '@/store/thunks/tasks';
 
 import { buildTestSubtasks, buildTestTag, buildTestTask, getTimestampInDays } from '../builders';
 import { buildWorkloadReport } from '../cannedResponses';
+import { pressButton } from '../controls';
 import { buildErrorResponse, PAYMENT_REQUIRED } from '../inMemoryServer';
 import { renderPremiumApp } from '../renderPremiumApp';
 
@@ -71,7 +72,6 @@ async function openReport() {
   return app;
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const getOpenDueAts = async (app) =>
   (await app.getStoredTasks()).filter(({ status }) => status === 'todo').map(({ dueAt }) => dueAt);
 
@@ -110,7 +110,7 @@ it('sends no request without open tasks', async () => {
 it('opens Task Detail from "Do next"', async () => {
   const { navigation } = await openReport();
 
-  await press('Essay. Due in 2 days, 1 subtask left');
+  await pressButton('Essay. Due in 2 days, 1 subtask left');
 
   expect(navigation.getCurrentRoute()).toMatchObject({ params: { taskId: 'id-essay' } });
 });
@@ -118,8 +118,8 @@ it('opens Task Detail from "Do next"', async () => {
 it('opens the tasks behind a reason', async () => {
   const { navigation } = await openReport();
 
-  await press(/1 task is due in the next 7 days/);
-  await press('Photos');
+  await pressButton(/1 task is due in the next 7 days/);
+  await pressButton('Photos');
 
   expect(navigation.getCurrentRoute()).toMatchObject({ params: { taskId: 'id-photos' } });
 });
@@ -140,7 +140,7 @@ it('lists the tasks of a tapped day', async () => {
 it('shows what was sent', async () => {
   await openReport();
 
-  await press('What was sent');
+  await pressButton('What was sent');
 
   expect(await screen.findByText(/To Do · Medium · .* · 1 of 2 subtasks done/)).toBeOnTheScreen();
   expect(screen.getByText('Can I take Friday off?')).toBeOnTheScreen();
@@ -159,7 +159,7 @@ it('moves only the selected due dates and reschedules their reminders', async ()
   const app = await openReport();
   await fireEvent.press(screen.getByRole('checkbox', { name: /^Essay/ }));
 
-  await press('Move 1 due date');
+  await pressButton('Move 1 due date');
   await app.waitForIdle();
 
   expect(await getOpenDueAts(app)).toEqual([IN_2_DAYS, IN_6_DAYS]);
@@ -169,9 +169,9 @@ it('moves only the selected due dates and reschedules their reminders', async ()
 
 it('restores every due date on Undo', async () => {
   const app = await openReport();
-  await press('Move 2 due dates');
+  await pressButton('Move 2 due dates');
 
-  await press('Undo');
+  await pressButton('Undo');
   await app.waitForIdle();
 
   expect(await getOpenDueAts(app)).toEqual([IN_2_DAYS, IN_3_DAYS]);
@@ -189,7 +189,7 @@ it('marks a task that was deleted since the report and skips its move', async ()
 it('offers a retry after a server error', async () => {
   await requestReport({ response: buildErrorResponse(502, 'provider_unavailable') });
 
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByLabelText('Burnout risk: Low')).toBeOnTheScreen();
 });

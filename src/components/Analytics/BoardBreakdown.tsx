@@ -1,7 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, PRIORITY_LABELS, STATUS_LABELS, StatusIcon, Text } from '@/components/ui';
+import {
+  Button,
+  PRIORITY_BAR_COLORS,
+  PRIORITY_LABELS,
+  STATUS_LABELS,
+  StatusIcon,
+  Text,
+} from '@/components/ui';
 import { type AnalyticsReport, sumCounts } from '@/domain/analytics';
 import { formatCount } from '@/domain/text';
 import { createStyleHook } from '@/theme';
@@ -12,11 +19,6 @@ import { describeCounts } from './chartTexts';
 import { HorizontalBar } from './HorizontalBar';
 
 const COLLAPSED_CATEGORY_COUNT = 6;
-const PRIORITY_BAR_COLORS = {
-  high: 'dangerGraphic',
-  medium: 'warningGraphic',
-  low: 'accent',
-} as const;
 const STATUS_BAR_COLORS = {
   todo: 'textSecondary',
   in_progress: 'accent',

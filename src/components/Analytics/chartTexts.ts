@@ -1,10 +1,9 @@
 import { type AnalyticsReport, type DayCount } from '@/domain/analytics';
-import type { DateFormatter } from '@/domain/dateFormat';
+import { type DateFormatter, parseLocalDay } from '@/domain/dateFormat';
 import { formatCount } from '@/domain/text';
 
-/** Returns local noon of `day`, which no DST transition moves to another date. */
 export function getDayInstant(day: DayCount | undefined): Date {
-  return new Date(`${day?.date}T12:00:00`);
+  return parseLocalDay(day?.date ?? '');
 }
 
 /** Returns the index of the last day with the highest count. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
 import { ListGroup, ListRow } from '@/components/ui';
+import { isOverdue } from '@/domain/dueDate';
 import { formatFireTime, getReminderStatus, type ReminderBlocker } from '@/domain/reminderStatus';
 import type { Task } from '@/domain/task';
 
@@ -65,14 +66,14 @@ function DueRow({ task: { dueAt, status }, onPress }: DueRowProps): ReactNode {
     return <ListRow icon="calendar-outline" title="Due" value="No date" onPress={onPress} />;
   }
 
-  const isOverdue = status !== 'done' && dueAt < now.toISOString();
+  const isTaskOverdue = isOverdue({ status, dueAt }, now);
   return (
     <ListRow
-      icon={isOverdue ? 'alert-circle' : 'calendar-outline'}
-      iconColor={isOverdue ? 'danger' : undefined}
-      title={isOverdue ? 'Overdue' : 'Due'}
+      icon={isTaskOverdue ? 'alert-circle' : 'calendar-outline'}
+      iconColor={isTaskOverdue ? 'danger' : undefined}
+      title={isTaskOverdue ? 'Overdue' : 'Due'}
       value={dateFormatter.formatRelativeDateTime(dueAt, now)}
-      valueColor={isOverdue ? 'danger' : 'text'}
+      valueColor={isTaskOverdue ? 'danger' : 'text'}
       onPress={onPress}
     />
   );

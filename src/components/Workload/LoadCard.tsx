@@ -4,10 +4,10 @@ import Animated from 'react-native-reanimated';
 
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
 import { Card, Divider, SectionHeader } from '@/components/ui';
+import { parseLocalDay } from '@/domain/dateFormat';
 import { formatCount } from '@/domain/text';
 import type { WorkloadReport } from '@/domain/workloadReport';
 import type { ReviewedTask } from '@/domain/workloadReview';
-import { parseReportDate } from '@/domain/workloadText';
 import { createStyleHook, useMotion } from '@/theme';
 
 import { LoadChart, LoadChartLegend } from './LoadChart';
@@ -45,7 +45,7 @@ export function LoadCard({ report, tasks, onOpenTask }: LoadCardProps): ReactNod
           <Divider />
           <View style={styles.dayHeader}>
             <SectionHeader
-              title={formatter.formatRelativeDate(parseReportDate(day.date), now)}
+              title={formatter.formatRelativeDate(parseLocalDay(day.date), now)}
               detail={day.load > 0 ? formatCount(day.taskIndexes.length, 'task') : 'Nothing due'}
             />
           </View>

@@ -6,20 +6,20 @@ import Svg, { Line } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
-import { ColorDot, PRIORITY_LABELS, playSelectionHaptic, Text } from '@/components/ui';
-import { PRIORITIES, type Priority } from '@/domain/task';
+import {
+  ColorDot,
+  playSelectionHaptic,
+  PRIORITY_BAR_COLORS,
+  PRIORITY_LABELS,
+  Text,
+} from '@/components/ui';
+import { parseLocalDay } from '@/domain/dateFormat';
+import { PRIORITIES } from '@/domain/task';
 import { formatCount } from '@/domain/text';
 import type { WorkloadReport } from '@/domain/workloadReport';
-import { parseReportDate } from '@/domain/workloadText';
-import { type ColorName, SLIDE, useTheme } from '@/theme';
+import { SLIDE, useTheme } from '@/theme';
 
 import { PLOT_HEIGHT, SEGMENT_GAP, useLoadChartStyles } from './LoadChart.styles';
-
-const BAR_COLORS: Record<Priority, ColorName> = {
-  high: 'dangerGraphic',
-  medium: 'warningGraphic',
-  low: 'accent',
-};
 
 /** Keeps the full-day line inside the plot on a light week. */
 const MIN_SCALE_IN_FULL_DAYS = 1.25;
@@ -75,7 +75,7 @@ export function LoadChart({
   const overloadedCount = days.filter(({ load }) => load > fullDayLoad).length;
   const valueText = selectedDay
     ? [
-        formatter.formatRelativeDate(parseReportDate(selectedDay.date), now),
+        formatter.formatRelativeDate(parseLocalDay(selectedDay.date), now),
         formatCount(selectedDay.taskIndexes.length, 'task'),
         `${Math.round((selectedDay.load / fullDayLoad) * 100)}% of a full day`,
       ].join(', ')
@@ -106,7 +106,7 @@ export function LoadChart({
                       styles.segment,
                       {
                         height: Math.max(getHeight(loadByPriority[priority]) - SEGMENT_GAP, 0),
-                        backgroundColor: colors[BAR_COLORS[priority]],
+                        backgroundColor: colors[PRIORITY_BAR_COLORS[priority]],
                       },
                     ]}
                   />
@@ -120,7 +120,7 @@ export function LoadChart({
               weight={dayIndex === 0 || load > fullDayLoad ? 'bold' : undefined}
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
             >
-              {formatter.formatNarrowWeekday(parseReportDate(date))}
+              {formatter.formatNarrowWeekday(parseLocalDay(date))}
             </Text>
           </View>
         ))}
@@ -148,7 +148,7 @@ export function LoadChartLegend(): ReactNode {
     <View aria-hidden style={styles.legend}>
       {PRIORITIES.map((priority) => (
         <View key={priority} style={styles.legendItem}>
-          <ColorDot color={colors[BAR_COLORS[priority]]} />
+          <ColorDot color={colors[PRIORITY_BAR_COLORS[priority]]} />
           <Text variant="caption" color="textSecondary">
             {PRIORITY_LABELS[priority]}
           </Text>

@@ -18,6 +18,12 @@ export const PRIORITY_COLORS = {
   low: 'primary',
 } as const satisfies Record<Priority, string>;
 
+export const PRIORITY_BAR_COLORS = {
+  high: 'dangerGraphic',
+  medium: 'warningGraphic',
+  low: 'accent',
+} as const satisfies Record<Priority, string>;
+
 const PRIORITY_OPTIONS = PRIORITIES.map((priority) => ({
   value: priority,
   label: PRIORITY_LABELS[priority],

@@ -30,7 +30,13 @@ export { LoadingState, Skeleton } from './Skeleton';
 export { StackHeader } from './StackHeader';
 export { SwipeToDelete } from './SwipeToDelete';
 export { SwitchRow } from './SwitchRow';
-export { PRIORITY_COLORS, PRIORITY_LABELS, PriorityBadge, PriorityControl } from './TaskPriority';
+export {
+  PRIORITY_BAR_COLORS,
+  PRIORITY_COLORS,
+  PRIORITY_LABELS,
+  PriorityBadge,
+  PriorityControl,
+} from './TaskPriority';
 export { STATUS_LABELS, StatusControl, StatusIcon } from './TaskStatus';
 export { Text, type TextColor, type TextProps } from './Text';
 export { FieldMessage, TextField } from './TextField';
