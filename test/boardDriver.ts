@@ -46,11 +46,6 @@ export function getCard(title: string) {
 }
 
 /** Presses a control, which may be in a sheet that is still opening, and waits for its write. */
-export async function pressControl(app: RenderedApp, role: string, name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-  await app.waitForIdle();
-}
-
 /** Returns the titles of the mounted cards. Recycling makes their order arbitrary, so it is sorted. */
 export function getMountedTitles(status: TaskStatus): string[] {
   const cards = getColumn(status).queryAllByTestId('task-card');

@@ -10,6 +10,7 @@ import { getQuickAddSuggestions, type QuickAddSuggestion } from '@/domain/quickA
 import type { Tag } from '@/domain/tag';
 import { STATUS_LABELS, type TaskStatus } from '@/domain/task';
 import { EMPTY_TASK_DRAFT, type TaskDraft, taskDraftSchema } from '@/domain/taskDraft';
+import { replaceLineBreaks } from '@/domain/text';
 import { appendFilterNotice } from '@/store/filterNotice';
 import { selectTags } from '@/store/selectors';
 import { createTasks } from '@/store/thunks/tasks';
@@ -116,7 +117,7 @@ export function useQuickAdd(initialStatus: TaskStatus, onClose: () => void): Qui
       setFeedback(null);
       setComposerDraft((current) => ({
         ...current,
-        text: nextText.replace(/[\r\n]/g, ' '),
+        text: replaceLineBreaks(nextText),
         dismissedKeys: nextText === '' ? [] : current.dismissedKeys,
       }));
     },

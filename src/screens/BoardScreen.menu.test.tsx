@@ -1,13 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildTestTasks,
-  getCard,
-  getRowPoint,
-  holdAt,
-  pressControl,
-  renderBoard,
-} from '../../test/boardDriver';
+import { buildTestTasks, getCard, getRowPoint, holdAt, renderBoard } from '../../test/boardDriver';
+import { pressControl } from '../../test/controls';
 import type { RenderedApp } from '../../test/renderApp';
 
 let app: RenderedApp;

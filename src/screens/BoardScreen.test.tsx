@@ -14,12 +14,12 @@ import {
   getColumn,
   getMountedTitles,
   LAYOUT,
-  pressControl,
   ROW_HEIGHT,
   runFrames,
   scrollView,
 } from '../../test/boardDriver';
 import { buildTestSubtasks, buildTestTag, buildTestTask } from '../../test/builders';
+import { pressControl } from '../../test/controls';
 import { createPlatformServices, renderApp } from '../../test/renderApp';
 import { setTimeZone } from '../../test/timeZone';
 

@@ -2,18 +2,14 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { processColor, StyleSheet } from 'react-native';
 
 import { buildTestTag } from '../../test/builders';
+import { pressControl } from '../../test/controls';
 import { renderApp } from '../../test/renderApp';
 
 const getInput = () => screen.getByLabelText('New task');
 
-async function pressButton(app, name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-  await app.waitForIdle();
-}
-
 async function openComposer(text) {
   const app = await renderApp({ tags: [buildTestTag('work')] });
-  await pressButton(app, 'Quick add');
+  await pressControl(app, 'button', 'Quick add');
   await fireEvent.changeText(await screen.findByLabelText('New task'), text);
   return app;
 }
@@ -37,7 +33,7 @@ it('hides the highlighted copy with a colour that Android does not read as unset
 it('adds the task and stays open for the next', async () => {
   const app = await openComposer('Book venue tomorrow 3pm #Work #venue !high');
 
-  await pressButton(app, 'Add task');
+  await pressControl(app, 'button', 'Add task');
 
   const [task] = await app.getStoredTasks();
   expect(task).toMatchObject({
@@ -53,8 +49,8 @@ it('adds the task and stays open for the next', async () => {
 it('returns the words of a dismissed chip to the title', async () => {
   const app = await openComposer('Read the news tomorrow');
 
-  await pressButton(app, /^Remove Tomorrow/);
-  await pressButton(app, 'Add task');
+  await pressControl(app, 'button', /^Remove Tomorrow/);
+  await pressControl(app, 'button', 'Add task');
 
   expect(await app.getStoredTasks()).toMatchObject([
     { title: 'Read the news tomorrow', dueAt: null },
@@ -64,16 +60,16 @@ it('returns the words of a dismissed chip to the title', async () => {
 it('completes a tag and a priority from their chips', async () => {
   const app = await openComposer('Plan #wo');
 
-  await pressButton(app, 'work');
-  await pressButton(app, 'Add a priority');
-  await pressButton(app, 'Low');
+  await pressControl(app, 'button', 'work');
+  await pressControl(app, 'button', 'Add a priority');
+  await pressControl(app, 'button', 'Low');
 
   expect(getInput()).toHaveDisplayValue('Plan #work !low ');
 });
 
 it('adds to the chosen column from the return key', async () => {
   const app = await openComposer('Wait for the keys');
-  await pressButton(app, 'Column: To Do');
+  await pressControl(app, 'button', 'Column: To Do');
   await fireEvent.press(
     within(screen.getByLabelText('Status')).getByRole('radio', { name: 'Blocked' }),
   );
@@ -90,7 +86,7 @@ it.each([
 ])('refuses an invalid title and keeps the text', async (text, message) => {
   const app = await openComposer(text);
 
-  await pressButton(app, 'Add task');
+  await pressControl(app, 'button', 'Add task');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(getInput()).toHaveDisplayValue(text);
@@ -103,7 +99,7 @@ it('restores the text when the write fails', async () => {
     "CREATE TRIGGER fail BEFORE INSERT ON tasks BEGIN SELECT RAISE(ABORT, 'I/O'); END",
   );
 
-  await pressButton(app, 'Add task');
+  await pressControl(app, 'button', 'Add task');
 
   expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
   expect(getInput()).toHaveDisplayValue('Book venue');
@@ -111,9 +107,9 @@ it('restores the text when the write fails', async () => {
 
 it('keeps the text when it is closed and opened again', async () => {
   const app = await openComposer('Half typed');
-  await pressButton(app, 'Close');
+  await pressControl(app, 'button', 'Close');
 
-  await pressButton(app, 'Quick add');
+  await pressControl(app, 'button', 'Quick add');
 
   await waitFor(() => expect(getInput()).toHaveDisplayValue('Half typed'));
 });
@@ -121,7 +117,7 @@ it('keeps the text when it is closed and opened again', async () => {
 it('carries the draft to the editor', async () => {
   const app = await openComposer('Book venue tomorrow #work !high');
 
-  await pressButton(app, 'More details');
+  await pressControl(app, 'button', 'More details');
 
   expect(app.navigation.getCurrentRoute()).toMatchObject({
     name: 'TaskEditor',

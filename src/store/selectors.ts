@@ -28,7 +28,7 @@ export const selectOpenTasks = createSelector(
   (todo, inProgress, blocked): Task[] => todo.concat(inProgress, blocked),
 );
 
-export const selectOpenTaskIds = createSelector(
+const selectOpenTaskIds = createSelector(
   [selectOpenTasks],
   (tasks): ReadonlySet<string> => new Set(tasks.map((task) => task.id)),
 );

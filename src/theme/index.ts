@@ -1,4 +1,4 @@
-export type { ColorName, Theme } from '@/constants/theme';
+export type { ColorName } from '@/constants/theme';
 
 export { applyOpacity, TAG_TINT_OPACITY, TONE_COLORS, type Tone } from './colors';
 export { createStyleHook } from './createStyleHook';

@@ -3,9 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deleteTask, updateTask } from '@/store/thunks/tasks';
 import { deleteAllData } from '@/store/thunks/userData';
 
-import { getCard, pressControl } from '../boardDriver';
+import { getCard } from '../boardDriver';
 import { buildTestTag, buildTestTask } from '../builders';
 import { buildProposedTask, buildTaskProposal } from '../cannedResponses';
+import { pressControl } from '../controls';
 import { renderApp } from '../renderApp';
 
 function renderTaggedBoard() {

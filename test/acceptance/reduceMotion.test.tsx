@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildTestTasks, dragCard, getRowPoint, pressControl, renderBoard } from '../boardDriver';
+import { buildTestTasks, dragCard, getRowPoint, renderBoard } from '../boardDriver';
+import { pressControl } from '../controls';
 
 // Reanimated reads the system setting once, when it loads.
 jest.mock('react-native-reanimated', () => ({
