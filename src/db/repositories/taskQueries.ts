@@ -8,16 +8,26 @@ import type { Session } from '../database';
 import { subtasks, taskDependencies, tasks, taskTags } from '../schema';
 import { getJsonObjectArguments, isIn } from '../sql';
 
-/** A `Task` with its related rows, as one JSON value. A subquery's result needs `json()` to nest. */
-const TASK_JSON = sql.raw(`json_object(
-  ${getJsonObjectArguments(tasks)},
-  'tagIds', json((SELECT json_group_array(tag_id ORDER BY task_tags.sort_index)
-    FROM task_tags WHERE task_id = tasks.id)),
-  'dependsOn', json((SELECT json_group_array(depends_on_id ORDER BY task_dependencies.sort_index)
-    FROM task_dependencies WHERE task_id = tasks.id)),
-  'subtasks', json((SELECT json_group_array(
+/** Four JSON cells: a task's own fields, its tag ids, its dependencies and its subtasks. */
+const TASK_CELLS = sql.raw(`
+  json_object(${getJsonObjectArguments(tasks)}),
+  (SELECT json_group_array(tag_id ORDER BY task_tags.sort_index)
+    FROM task_tags WHERE task_id = tasks.id),
+  (SELECT json_group_array(depends_on_id ORDER BY task_dependencies.sort_index)
+    FROM task_dependencies WHERE task_id = tasks.id),
+  (SELECT json_group_array(
       json_object(${getJsonObjectArguments(subtasks)}) ORDER BY subtasks.sort_index, subtasks.id)
-    FROM subtasks WHERE task_id = tasks.id)))`);
+    FROM subtasks WHERE task_id = tasks.id)`);
+
+type TaskRow = [fields: string, tagIds: string, dependsOn: string, subtasks: string];
+
+function parseTaskRow([fields, tagIds, dependsOn, subtaskRows]: TaskRow): Task {
+  const task: Task = JSON.parse(fields);
+  task.tagIds = JSON.parse(tagIds);
+  task.dependsOn = JSON.parse(dependsOn);
+  task.subtasks = JSON.parse(subtaskRows);
+  return task;
+}
 
 const NO_LIMIT = -1;
 
@@ -27,10 +37,10 @@ export async function findTasks(
   condition: SQL = sql`TRUE`,
   limit = NO_LIMIT,
 ): Promise<Task[]> {
-  const rows = await session.values<[string]>(
-    sql`SELECT ${TASK_JSON} FROM tasks WHERE ${condition} ORDER BY status, sort_index, id LIMIT ${limit}`,
+  const rows = await session.values<TaskRow>(
+    sql`SELECT ${TASK_CELLS} FROM tasks WHERE ${condition} ORDER BY status, sort_index, id LIMIT ${limit}`,
   );
-  return rows.map(([json]): Task => JSON.parse(json));
+  return rows.map(parseTaskRow);
 }
 
 export async function findTask(session: Session, taskId: string): Promise<Task | null> {

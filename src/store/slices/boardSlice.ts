@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Board } from '@/domain/board';
 import { EMPTY_FILTER } from '@/domain/boardFilter';
@@ -17,7 +17,8 @@ export const boardSlice = createSlice({
   name: 'board',
   initialState,
   reducers: {
-    setBoard: (_state, action: PayloadAction<Board>) => action.payload,
+    // A shallow freeze keeps Immer from walking every task.
+    setBoard: (_state, action: PayloadAction<Board>) => freeze(action.payload),
   },
   extraReducers: (builder) => builder.addCase(allDataDeleted, () => initialState),
 });
