@@ -23,6 +23,9 @@ export const SLIDE = { duration: MOTION.sheetMs, easing: Easing.out(Easing.cubic
 /** For `withTiming` on opacity and colour. It also plays under Reduce Motion. */
 export const FADE = { duration: MOTION.fadeMs, reduceMotion: ReduceMotion.Never };
 
+/** A released swipe counts as the position that its velocity would reach after this time. */
+export const PROJECTION_SECONDS = 0.1;
+
 const fadeIn = FadeIn.duration(MOTION.fadeMs).reduceMotion(ReduceMotion.Never);
 const fadeOut = FadeOut.duration(MOTION.fadeMs).reduceMotion(ReduceMotion.Never);
 

@@ -1,14 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  Button,
-  PRIORITY_BAR_COLORS,
-  PRIORITY_LABELS,
-  STATUS_LABELS,
-  StatusIcon,
-  Text,
-} from '@/components/ui';
+import { Button, PRIORITY_BAR_COLORS, PRIORITY_LABELS, StatusIcon, Text } from '@/components/ui';
+import { STATUS_LABELS } from '@/domain/task';
 import { type AnalyticsReport, sumCounts } from '@/domain/analytics';
 import { formatCount } from '@/domain/text';
 import { createStyleHook } from '@/theme';

@@ -6,12 +6,11 @@ import {
   Icon,
   IconButton,
   PressableScale,
-  STATUS_LABELS,
   StatusControl,
   StatusIcon,
   Text,
 } from '@/components/ui';
-import type { TaskStatus } from '@/domain/task';
+import { STATUS_LABELS, type TaskStatus } from '@/domain/task';
 import { createStyleHook } from '@/theme';
 
 interface QuickAddActionsProps {

@@ -2,19 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
-import {
-  ColorDot,
-  Icon,
-  type IconName,
-  PressableScale,
-  STATUS_LABELS,
-  StatusIcon,
-  Text,
-} from '@/components/ui';
+import { ColorDot, Icon, type IconName, PressableScale, StatusIcon, Text } from '@/components/ui';
 import { isOverdue } from '@/domain/dueDate';
 import { describeMatch, type SearchExcerpt } from '@/domain/search';
 import type { Tag } from '@/domain/tag';
-import type { Task } from '@/domain/task';
+import { STATUS_LABELS, type Task } from '@/domain/task';
 import { createStyleHook } from '@/theme';
 
 import { HighlightedText } from './HighlightedText';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Banner, STATUS_LABELS } from '@/components/ui';
+import { Banner } from '@/components/ui';
+import { STATUS_LABELS } from '@/domain/task';
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import type { DuplicateTask } from '@/domain/shareDraft';
 import { formatCount } from '@/domain/text';

@@ -7,11 +7,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Screen } from '@/components/ui';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
-import { createStyleHook, FIRM_SPRING } from '@/theme';
+import { createStyleHook, FIRM_SPRING, PROJECTION_SECONDS } from '@/theme';
 
 const ACTIVATION_DISTANCE = 12;
 const DISMISS_DISTANCE = 140;
-const PROJECTION_SECONDS = 0.1;
 const HEADER_HEIGHT = SIZES.touchTarget + 2 * SPACING.sm;
 /** The share of the finger's travel that a guarded screen follows. */
 const GUARDED_DRAG_RATIO = 0.4;

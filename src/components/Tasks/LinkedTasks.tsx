@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ListGroup, ListRow, Section, STATUS_LABELS, StatusIcon } from '@/components/ui';
-import type { Task } from '@/domain/task';
+import { ListGroup, ListRow, Section, StatusIcon } from '@/components/ui';
+import { STATUS_LABELS, type Task } from '@/domain/task';
 
 interface LinkedTasksProps {
   title: string;

@@ -2,16 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
-import {
-  Icon,
-  ListGroup,
-  ListRow,
-  PRIORITY_LABELS,
-  STATUS_LABELS,
-  StatusIcon,
-  Text,
-} from '@/components/ui';
-import type { Task } from '@/domain/task';
+import { Icon, ListGroup, ListRow, PRIORITY_LABELS, StatusIcon, Text } from '@/components/ui';
+import { STATUS_LABELS, type Task } from '@/domain/task';
 import { getChangedFields } from '@/domain/voiceChange';
 import type { ChangeEntry } from '@/domain/voiceConversation';
 import { createStyleHook } from '@/theme';

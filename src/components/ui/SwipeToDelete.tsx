@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SIZES } from '@/constants/theme';
-import { createStyleHook, FIRM_SPRING } from '@/theme';
+import { createStyleHook, FIRM_SPRING, PROJECTION_SECONDS } from '@/theme';
 
 import { playDropHaptic } from './haptics';
 import { Icon } from './Icon';
@@ -15,7 +15,6 @@ const BUTTON_WIDTH = 104;
 const ACTIVATION_DISTANCE = 12;
 /** A swipe past this share of the content width deletes without a press. */
 const FULL_SWIPE_RATIO = 0.55;
-const PROJECTION_SECONDS = 0.1;
 
 interface SwipeToDeleteProps {
   /** The accessibility label of the delete button, such as "Delete Write the summary". */

@@ -6,8 +6,6 @@ import { Icon, type IconName } from './Icon';
 import { SegmentedControl } from './SegmentedControl';
 import type { TextColor } from './Text';
 
-export { STATUS_LABELS };
-
 const STATUS_COLORS: Record<TaskStatus, TextColor> = {
   todo: 'textSecondary',
   in_progress: 'primary',

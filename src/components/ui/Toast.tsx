@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPACING } from '@/constants/theme';
-import { createStyleHook, SLIDE, SPRING, useMotion } from '@/theme';
+import { createStyleHook, PROJECTION_SECONDS, SLIDE, SPRING, useMotion } from '@/theme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -23,8 +23,6 @@ import { useAnnouncement } from './useAnnouncement';
 export const TOAST_TIMEOUT_MS = { brief: 4000, extended: 7000, screenReaderExtension: 20_000 };
 
 const DISMISS_DISTANCE = { x: 80, y: 32 };
-/** A release counts as the position that its velocity would reach after this time. */
-const PROJECTION_SECONDS = 0.1;
 
 const TONE_ICONS = {
   success: { name: 'checkmark-circle', color: 'success' },

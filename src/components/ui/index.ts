@@ -37,7 +37,7 @@ export {
   PriorityBadge,
   PriorityControl,
 } from './TaskPriority';
-export { STATUS_LABELS, StatusControl, StatusIcon } from './TaskStatus';
+export { StatusControl, StatusIcon } from './TaskStatus';
 export { Text, type TextColor, type TextProps } from './Text';
 export { FieldMessage, TextField } from './TextField';
 export { TextInput, type TextInputProps } from './TextInput';
