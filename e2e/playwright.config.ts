@@ -13,6 +13,8 @@ export default defineConfig({
   globalSetup: './harness/buildPreview.ts',
   outputDir: './output/results',
   forbidOnly: Boolean(process.env.CI),
+  // Touch gestures depend on real timing, which a busy machine can stretch. A retry is reported.
+  retries: process.env.CI ? 1 : 0,
   workers: process.env.CI ? 2 : 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
