@@ -96,6 +96,21 @@ def test_quota_resets_at_midnight_utc(install, subscription, settings, time_mach
     assert str(authorize_ai_request(install_pk=install.pk).usage_date) == "2027-01-02"
 
 
+def test_a_new_day_has_the_whole_quota(subscription, request_ai_access, settings, time_machine):
+    settings.AI_DAILY_QUOTA = 2
+    request_ai_access()
+
+    time_machine.shift(12 * 3600)
+
+    assert [request_ai_access() for _ in range(3)] == ["granted", "granted", "quota_exceeded"]
+
+
+def test_a_quota_of_zero_grants_nothing(subscription, request_ai_access, settings):
+    settings.AI_DAILY_QUOTA = 0
+
+    assert request_ai_access() == "quota_exceeded"
+
+
 def test_refund_restores_one_request(install, subscription, request_ai_access, settings):
     settings.AI_DAILY_QUOTA = 1
 
