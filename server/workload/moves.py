@@ -1,9 +1,10 @@
 """Due-date moves from overloaded days to lighter ones."""
 
 import calendar
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import UTC, datetime, timedelta
+from itertools import groupby
 
 from workload.days import FULL_DAY_LOAD, Day
 from workload.reasons import measure_schedule
@@ -53,18 +54,21 @@ def _find_move_from(days: Sequence[Day], source_offset: int) -> Move | None:
 
     current_points = sum_points(measure_schedule(days))
     for task in _select_candidates(days[source_offset], max_free_load):
-        points_by_move = [
-            (sum_points(measure_schedule(_apply_move_to_days(days, move))), move)
-            for move in _generate_moves(task, target_days)
-        ]
-        options = [
-            (_is_onto_weekend(move), points, days[move.target.day_offset].load, order, move)
-            for order, (points, move) in enumerate(points_by_move)
-            if points <= current_points
-        ]
-        if options:
-            return min(options)[-1]
+        moves = sorted(_generate_moves(task, target_days), key=_is_onto_weekend)
+        for _, equally_preferred_moves in groupby(moves, key=_is_onto_weekend):
+            if move := _select_best_move(equally_preferred_moves, days, current_points):
+                return move
     return None
+
+
+def _select_best_move(moves: Iterable[Move], days: Sequence[Day], max_points: float) -> Move | None:
+    """Return the move with the fewest points, up to max_points, then the lightest target day."""
+    options = []
+    for order, move in enumerate(moves):
+        points = sum_points(measure_schedule(_apply_move_to_days(days, move)))
+        if points <= max_points:
+            options.append((points, days[move.target.day_offset].load, order, move))
+    return min(options)[-1] if options else None
 
 
 def _select_candidates(day: Day, max_load: float) -> list[BoardTask]:

@@ -62,7 +62,8 @@ MAX_WEIGHTED_OVERDUE_DAY_COUNT = 8
 OVERDUE_WEIGHT_PER_DAY = 1 / 16
 
 
-@dataclass(frozen=True, slots=True)
+# Not frozen, because the search for moves creates hundreds and a frozen one is slower to create.
+@dataclass(slots=True)
 class Reason:
     kind: ReasonKind
     amount: float
@@ -134,11 +135,11 @@ def _measure_heavy_week(days: Sequence[Day]) -> Reason:
 
 
 def _measure_deadline_cluster(days: Sequence[Day]) -> Reason:
-    def count_tasks(window: Sequence[Day]) -> int:
-        return sum(len(day.tasks) for day in window)
-
-    cluster = [day for day in max(pairwise(days), key=count_tasks) if day.tasks]
-    return _build_days_reason(ReasonKind.DEADLINE_CLUSTER, count_tasks(cluster), cluster)
+    task_counts = [len(first.tasks) + len(second.tasks) for first, second in pairwise(days)]
+    max_task_count = max(task_counts)
+    offset = task_counts.index(max_task_count)
+    cluster = [day for day in days[offset : offset + 2] if day.tasks]
+    return _build_days_reason(ReasonKind.DEADLINE_CLUSTER, max_task_count, cluster)
 
 
 def _measure_no_break(days: Sequence[Day]) -> Reason:
