@@ -1,5 +1,6 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import cast
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
@@ -50,6 +51,8 @@ class RunView(APIView):
     def post(self, request: Request) -> Response:
         """Propose tasks, plan a project or analyze the workload. Nothing is stored."""
         arguments = validate_body(AssistantRunSerializer, request)
+        # request is in a reference cycle, which would retain the tasks until a full collection.
+        cast(dict[str, object], request.data).pop("openTasks", None)
         progress = _create_progress_reporter(request)
         with _charge_quota(request):
             result = async_to_sync(run_assistant)(**arguments, progress=progress)
