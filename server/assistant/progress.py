@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+import time
 from enum import StrEnum
 from uuid import UUID
 
@@ -11,6 +12,8 @@ from channels.layers import channel_layers
 logger = logging.getLogger(__name__)
 
 PUBLISH_TIMEOUT_SECONDS = 0.5
+# Tasks that arrive in one burst are reported as one count.
+MIN_COUNT_INTERVAL_SECONDS = 0.05
 PROGRESS_MESSAGE_TYPE = "progress"
 
 # The last property of TaskOutput. Quotes inside JSON strings are escaped, so only a key matches.
@@ -36,20 +39,27 @@ class ProgressReporter:
         self._stage: Stage | None = None
         self._task_count = 0
         self._counted_length = 0
+        self._published_task_count = 0
+        self._published_at = 0.0
 
     async def report_stage(self, stage: Stage) -> None:
         await self._publish(stage, self._task_count)
 
     async def report_content(self, content: str) -> None:
         """Report the number of tasks in content, the JSON that the model has written so far."""
-        new_task_count = content.count(_TASK_MARKER, self._counted_length)
-        if new_task_count:
+        if new_task_count := content.count(_TASK_MARKER, self._counted_length):
+            self._task_count += new_task_count
             self._counted_length = content.rindex(_TASK_MARKER) + len(_TASK_MARKER)
-        if new_task_count or self._stage != Stage.WRITING:
-            await self._publish(Stage.WRITING, self._task_count + new_task_count)
+        is_count_due = (
+            self._task_count != self._published_task_count
+            and time.monotonic() - self._published_at >= MIN_COUNT_INTERVAL_SECONDS
+        )
+        if is_count_due or self._stage != Stage.WRITING:
+            await self.report_stage(Stage.WRITING)
 
     async def _publish(self, stage: Stage, task_count: int) -> None:
-        self._stage, self._task_count = stage, task_count
+        self._stage, self._published_task_count = stage, task_count
+        self._published_at = time.monotonic()
         if self._request_id is None:
             return
         event = {"requestId": str(self._request_id), "stage": stage.value, "taskCount": task_count}

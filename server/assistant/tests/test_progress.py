@@ -41,9 +41,15 @@ def post_plan(client):
     return client.post("/ai/run", build_run_body("plan"), headers={"X-Request-Id": REQUEST_ID})
 
 
-async def test_sends_stages_and_a_running_task_count(premium_client, access_token, provider):
+@pytest.mark.parametrize(
+    ("interval_seconds", "writing_counts"), [(0, [0, 1, 2]), (3_600, [0])], ids=["slow", "burst"]
+)
+async def test_sends_stages_and_a_running_task_count(
+    premium_client, access_token, provider, monkeypatch, interval_seconds, writing_counts
+):
+    monkeypatch.setattr("assistant.progress.MIN_COUNT_INTERVAL_SECONDS", interval_seconds)
     provider.respond_with_output(PLAN_OUTPUT)
-    expected = [("thinking", 0), ("writing", 0), ("writing", 1), ("writing", 2), ("checking", 2)]
+    expected = [("thinking", 0), *[("writing", n) for n in writing_counts], ("checking", 2)]
 
     async with open_socket(access_token) as socket:
         await sync_to_async(post_plan)(premium_client)
