@@ -7,7 +7,6 @@ from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 
 from django.conf import settings
-from django.db import connection
 from django.db.models import F
 from django.utils import timezone
 
@@ -25,21 +24,6 @@ STORE_RECHECK_INTERVAL = timedelta(minutes=1)
 # How long access continues past the period's end while the store cannot confirm a renewal.
 STORE_OUTAGE_GRACE_PERIOD = timedelta(days=3)
 
-# Every AI request runs these two statements, which the ORM takes longer to build than to execute.
-SUBSCRIPTION_SQL = """
-    SELECT * FROM billing_subscription
-    WHERE id = (SELECT subscription_id FROM billing_entitlement WHERE install_id = %s)
-"""
-# Affects no row if the quota is exhausted.
-INCREMENT_USAGE_SQL = """
-    INSERT INTO billing_dailyusage AS usage (subscription_id, date, request_count)
-    SELECT %(pk)s, %(today)s, 1 WHERE %(quota)s > 0
-    ON CONFLICT (subscription_id) DO UPDATE SET
-        date = GREATEST(usage.date, %(today)s),
-        request_count = CASE WHEN usage.date < %(today)s THEN 1 ELSE usage.request_count + 1 END
-    WHERE usage.date < %(today)s OR usage.request_count < %(quota)s
-"""
-
 
 @dataclass(frozen=True)
 class AiRequestGrant:
@@ -54,7 +38,7 @@ def authorize_ai_request(*, install_pk: UUID) -> AiRequestGrant:
     """
     try:
         now = timezone.now()
-        subscription = next(iter(Subscription.objects.raw(SUBSCRIPTION_SQL, [install_pk])), None)
+        subscription = Subscription.objects.filter(entitlement__install=install_pk).first()
         if subscription is not None:
             enforce_rate_limit(scope="ai_request", key=str(subscription.pk))
         if subscription is None or not _check_access(subscription, now):
@@ -94,15 +78,17 @@ def _check_access(subscription: Subscription, now: datetime) -> bool:
 
 
 def _increment_usage(subscription: Subscription, now: datetime) -> None:
-    """Count one request. The statement is atomic, so concurrent requests respect the quota."""
+    """Count one request. Each statement is atomic, so concurrent requests respect the quota."""
     today = now.date()
-    with connection.cursor() as cursor:
-        cursor.execute(
-            INCREMENT_USAGE_SQL,
-            {"pk": subscription.pk, "today": today, "quota": settings.AI_DAILY_QUOTA},
-        )
-        is_counted = cursor.rowcount == 1
-    if not is_counted:
+    usage = DailyUsage.objects.filter(pk=subscription.pk)
+    usage_below_quota = usage.filter(date__gte=today, request_count__lt=settings.AI_DAILY_QUOTA)
+    if usage_below_quota.update(request_count=F("request_count") + 1):
+        return
+
+    # Either this is the day's first request or the quota is exhausted.
+    DailyUsage.objects.get_or_create(subscription=subscription, defaults={"date": today})
+    usage.filter(date__lt=today).update(date=today, request_count=0)
+    if not usage_below_quota.update(request_count=F("request_count") + 1):
         resets_at = datetime.combine(today + timedelta(days=1), time.min, UTC)
         raise ApiError(
             ErrorCode.QUOTA_EXCEEDED,
