@@ -27,7 +27,13 @@ async function createApp(tasks = [], osName = 'ios') {
   return { ...app, run, scheduler: services.scheduler };
 }
 
-beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 11, 9), advanceTimers: true, doNotFake: ['queueMicrotask'] }));
+beforeEach(() =>
+  jest.useFakeTimers({
+    now: Date.UTC(2027, 0, 11, 9),
+    advanceTimers: true,
+    doNotFake: ['queueMicrotask'],
+  }),
+);
 afterEach(() => jest.useRealTimers());
 
 describe.each([
