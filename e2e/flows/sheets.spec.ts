@@ -39,6 +39,8 @@ test('under Reduce Motion dragging down an edited sheet asks and keeps the edit'
   await touch.release();
   await page.getByRole('button', { name: 'Keep editing' }).tap();
 
+  // The dismissed sheet fades out while it is presented again.
+  await expect(page.getByRole('button', { name: 'Save task' })).toHaveCount(1);
   await expect(page.getByRole('button', { name: 'Save task' })).toBeInViewport();
   await expect(page.getByLabel('Title')).toHaveValue('File the return');
 });
