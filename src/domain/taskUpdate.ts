@@ -1,4 +1,5 @@
 import type { Subtask, Task } from './task';
+import { EMPTY_TASK_DRAFT } from './taskDraft';
 
 /** The fields that an edit may set. `updateTaskFields` derives the rest. */
 export type TaskFields = Pick<
@@ -22,14 +23,10 @@ export type TaskOrigin = Pick<Task, 'id' | 'source' | 'phase' | 'dependsOn'>;
 /** Returns a new task with `fields` and defaults for the rest. */
 export function buildTask(origin: TaskOrigin, fields: Partial<TaskFields>, now: Date): Task {
   const timestamp = now.toISOString();
+  const { tagNames, categoryName, ...draftDefaults } = EMPTY_TASK_DRAFT;
   const defaults: Task = {
     ...origin,
-    title: '',
-    description: '',
-    notes: '',
-    status: 'todo',
-    priority: 'medium',
-    dueAt: null,
+    ...draftDefaults,
     tagIds: [],
     categoryId: null,
     sortIndex: 0,
@@ -37,7 +34,6 @@ export function buildTask(origin: TaskOrigin, fields: Partial<TaskFields>, now: 
     updatedAt: timestamp,
     completedAt: null,
     subtasks: [],
-    repeatFrequency: null,
     repeatAnchorAt: null,
     hasSuccessor: false,
     snoozedUntil: null,
