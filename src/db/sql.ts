@@ -14,6 +14,8 @@ export async function insertRows<RowTable extends Table>(
   rows: readonly RowTable['$inferSelect'][],
   { shouldUpsert = false } = {},
 ): Promise<void> {
+  if (rows.length === 0) return;
+
   const columns = Object.entries<Column>(getTableColumns(table));
   const fields = columns.map(([field]) => field);
   const names = columns.map(([, column]) => column.name);

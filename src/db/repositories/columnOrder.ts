@@ -1,4 +1,4 @@
-import { and, desc, eq, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { TaskStatus } from '@/domain/task';
 import { type ColumnOrder, SORT_INDEX_STEP, type SortKey } from '@/domain/taskOrder';
@@ -39,13 +39,13 @@ export async function renumberTasks(session: Session, taskIds: readonly string[]
 async function findFirstSortKey(
   session: Session,
   conditions: (SQL | undefined)[],
-  orderTerms: (SQL | SQLWrapper)[] = [tasks.sortIndex, tasks.id],
+  orderTerms: SQL[] = [asc(tasks.sortIndex), asc(tasks.id)],
 ): Promise<SortKey | null> {
   const [row] = await session
     .select({ id: tasks.id, sortIndex: tasks.sortIndex })
     .from(tasks)
     .where(and(...conditions))
-    .orderBy(...orderTerms.map((term) => term.getSQL()))
+    .orderBy(...orderTerms)
     .limit(1);
   return row ?? null;
 }
