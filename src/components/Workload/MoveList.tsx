@@ -18,6 +18,7 @@ import type { RiskLevel } from '@/domain/workloadReport';
 import type { ReviewedMove } from '@/domain/workloadReview';
 import { createStyleHook } from '@/theme';
 
+import { useReportRowStyles } from './ReportRow.styles';
 import { RISK_LEVELS } from './riskLevels';
 
 const SKIP_REASONS: Partial<Record<ReviewedMove['state'], string>> = {
@@ -103,6 +104,7 @@ interface MoveRowProps {
 
 function MoveRow({ move, isSelected, onToggle }: MoveRowProps): ReactNode {
   const styles = useStyles();
+  const rowStyles = useReportRowStyles();
   const formatter = useDateFormatter();
   const now = useNow();
   const { task, state } = move;
@@ -122,14 +124,14 @@ function MoveRow({ move, isSelected, onToggle }: MoveRowProps): ReactNode {
         playSelectionHaptic();
         onToggle(task.id);
       }}
-      style={styles.row}
+      style={rowStyles.row}
     >
       {state === 'available' ? (
         <CheckboxMark isChecked={isSelected} />
       ) : (
         <Icon {...STATE_ICONS[state]} size={22} />
       )}
-      <View style={styles.texts}>
+      <View style={rowStyles.texts}>
         <Text variant="cardTitle" color={skipReason ? 'textSecondary' : 'text'} numberOfLines={3}>
           {task.title}
         </Text>
@@ -154,14 +156,6 @@ function MoveRow({ move, isSelected, onToggle }: MoveRowProps): ReactNode {
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  texts: { flex: 1 },
   dates: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   oldDate: { textDecorationLine: 'line-through' },
   footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },

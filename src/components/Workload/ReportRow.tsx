@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, PressableScale, Text } from '@/components/ui';
-import { createStyleHook } from '@/theme';
+
+import { useReportRowStyles } from './ReportRow.styles';
 
 interface ReportRowProps {
   leading: ReactNode;
@@ -15,7 +16,7 @@ interface ReportRowProps {
 
 /** A reason or a recommended task: a bold line with its evidence below. */
 export function ReportRow({ leading, title, detail, isMuted, onPress }: ReportRowProps): ReactNode {
-  const styles = useStyles();
+  const styles = useReportRowStyles();
   return (
     <PressableScale
       aria-label={`${title}. ${detail}`}
@@ -38,14 +39,3 @@ export function ReportRow({ leading, title, detail, isMuted, onPress }: ReportRo
     </PressableScale>
   );
 }
-
-const useStyles = createStyleHook(({ spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  texts: { flex: 1 },
-}));
