@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
@@ -8,6 +8,7 @@ import { TASK_STATUSES, type TaskStatus } from '@/domain/task';
 
 import { buildTestTask } from './builders';
 import type { TestOptions } from './createTestStore';
+import { runFrames } from './frames';
 import { renderApp, type RenderedApp } from './renderApp';
 
 /** FlashList's Jest setup measures every row as 100 points and every list as 900. */
@@ -45,7 +46,6 @@ export function getCard(title: string) {
   return screen.getByRole('button', { name: title });
 }
 
-/** Presses a control, which may be in a sheet that is still opening, and waits for its write. */
 /** Returns the titles of the mounted cards. Recycling makes their order arbitrary, so it is sorted. */
 export function getMountedTitles(status: TaskStatus): string[] {
   const cards = getColumn(status).queryAllByTestId('task-card');
@@ -66,14 +66,6 @@ export function getDockPoint(status: TaskStatus): Point {
 export function scrollView(testID: string, contentOffset: Partial<Point>) {
   return fireEvent.scroll(screen.getByTestId(testID), {
     nativeEvent: { contentOffset: { x: 0, y: 0, ...contentOffset } },
-  });
-}
-
-/** Runs `callback`, then lets the worklets that it scheduled run. */
-export function runFrames(callback: () => void = () => {}, durationMs = 40): Promise<void> {
-  return act(async () => {
-    callback();
-    await new Promise((resolve) => setTimeout(resolve, durationMs));
   });
 }
 

@@ -14,6 +14,7 @@ import type { AppStore } from '@/store/store';
 import { createTestServices, type TestServices } from './createTestServices';
 import { createTestStore, inspectStore, type TestOptions, type TestStore } from './createTestStore';
 import { createFakeDevice } from './fakeDevice';
+import { waitForNextFrame } from './frames';
 
 type Navigation = NavigationContainerRef<RootStackParamList>;
 
@@ -61,7 +62,11 @@ export async function renderApp({
 
   const { store, navigation } = handles!;
   const testStore = inspectStore(store, services);
-  const waitForIdle = () => act(testStore.waitForIdle);
+  const waitForIdle = async () => {
+    await act(testStore.waitForIdle);
+    // A sheet mounts one frame after the render that opens it.
+    await act(waitForNextFrame);
+  };
   await waitForIdle();
 
   return {

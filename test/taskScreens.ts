@@ -7,6 +7,7 @@ import type { Task } from '@/domain/task';
 
 import { pressButton } from './controls';
 import type { TestOptions } from './createTestStore';
+import { waitForNextFrame } from './frames';
 import { renderApp, type RenderedApp } from './renderApp';
 
 export async function pressRadio(name: string) {
@@ -75,7 +76,7 @@ export async function firePan(testID: string, event: PanEvent, endState: State =
       { state: State.ACTIVE, ...event },
       { state: endState, velocityY: 0, ...event },
     ]);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForNextFrame();
   });
 }
 

@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle, scrollTo } from 'react-native-reanimated';
@@ -17,11 +19,11 @@ import {
   renderBoard,
   RIGHT_EDGE,
   ROW_HEIGHT,
-  runFrames,
   scrollView,
   waitForSettledCard,
 } from '../../test/boardDriver';
 import { buildTestTag, buildTestTask } from '../../test/builders';
+import { runFrames } from '../../test/frames';
 
 jest.mock('expo-haptics');
 jest.mock('react-native-reanimated', () => ({
@@ -190,7 +192,7 @@ describe('auto-scroll', () => {
     await renderCards(createTitles(50));
 
     await holdAt(BOTTOM_EDGE);
-    await runFrames(undefined, 500);
+    await act(() => sleep(500));
 
     expect(scrollTo).not.toHaveBeenCalled();
   });

@@ -14,9 +14,9 @@ import {
   holdAt,
   renderBoard,
   ROW_HEIGHT,
-  runFrames,
   scrollView,
 } from '../../test/boardDriver';
+import { runFrames } from '../../test/frames';
 import type { RenderedApp } from '../../test/renderApp';
 
 jest.mock('@/components/Board/TaskCard', () => ({

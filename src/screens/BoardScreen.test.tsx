@@ -15,11 +15,11 @@ import {
   getMountedTitles,
   LAYOUT,
   ROW_HEIGHT,
-  runFrames,
   scrollView,
 } from '../../test/boardDriver';
 import { buildTestSubtasks, buildTestTag, buildTestTask } from '../../test/builders';
 import { pressControl } from '../../test/controls';
+import { runFrames } from '../../test/frames';
 import { createPlatformServices, renderApp } from '../../test/renderApp';
 import { setTimeZone } from '../../test/timeZone';
 

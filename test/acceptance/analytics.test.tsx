@@ -27,7 +27,11 @@ const getTrendChart = () => screen.getByRole('adjustable', { name: /^Completed p
 
 // The database queue runs on microtasks.
 beforeEach(() =>
-  jest.useFakeTimers({ now: new Date('2027-01-11T12:00'), doNotFake: ['queueMicrotask'] }),
+  jest.useFakeTimers({
+    now: new Date('2027-01-11T12:00'),
+    advanceTimers: true,
+    doNotFake: ['queueMicrotask'],
+  }),
 );
 
 afterEach(() => {
