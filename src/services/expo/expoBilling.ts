@@ -1,4 +1,21 @@
-import * as Iap from 'expo-iap';
+import {
+  deepLinkToSubscriptions,
+  ErrorCode,
+  fetchProducts,
+  finishTransaction,
+  getAvailablePurchases,
+  getTransactionJwsIOS,
+  initConnection,
+  isEligibleForIntroOfferIOS,
+  type ProductSubscription,
+  type ProductSubscriptionAndroid,
+  type Purchase,
+  purchaseErrorListener,
+  purchaseUpdatedListener,
+  requestPurchase,
+  restorePurchases,
+  type SubscriptionOffer,
+} from 'expo-iap';
 
 import {
   SUBSCRIPTION_PLANS,
@@ -13,20 +30,20 @@ const PRODUCT_IDS: Record<SubscriptionPlan, string> = {
   yearly: 'lanewise.premium.yearly',
 };
 
-async function readReceipt(purchase: Iap.Purchase): Promise<Receipt | null> {
+async function readReceipt(purchase: Purchase): Promise<Receipt | null> {
   const isPremium = Object.values(PRODUCT_IDS).includes(purchase.productId);
   if (!isPremium || purchase.purchaseState !== 'purchased' || !purchase.purchaseToken) return null;
   if (purchase.store !== 'apple') return { store: 'google', receipt: purchase.purchaseToken };
   // On iOS, purchaseToken falls back to a bare transaction id, which proves nothing.
   const isJws = purchase.purchaseToken.includes('.');
-  const jws = isJws ? purchase.purchaseToken : await Iap.getTransactionJwsIOS(purchase.productId);
+  const jws = isJws ? purchase.purchaseToken : await getTransactionJwsIOS(purchase.productId);
   return jws ? { store: 'apple', receipt: jws } : null;
 }
 
 function toFailedResult(error: unknown): PurchaseResult {
   const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : null;
-  if (code === Iap.ErrorCode.UserCancelled) return { status: 'cancelled' };
-  if (code === Iap.ErrorCode.DeferredPayment || code === Iap.ErrorCode.Pending) {
+  if (code === ErrorCode.UserCancelled) return { status: 'cancelled' };
+  if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending) {
     return { status: 'pending' };
   }
   return { status: 'failed' };
@@ -34,9 +51,9 @@ function toFailedResult(error: unknown): PurchaseResult {
 
 /** Play lists only the offers that the account is eligible for. A base plan has a single phase. */
 function findPlayOffer(
-  product: Iap.ProductSubscriptionAndroid,
+  product: ProductSubscriptionAndroid,
   withTrial: boolean,
-): Iap.SubscriptionOffer | undefined {
+): SubscriptionOffer | undefined {
   return product.subscriptionOffers.find((offer) => {
     const phases = offer.pricingPhasesAndroid?.pricingPhaseList ?? [];
     return withTrial ? phases[0]?.priceAmountMicros === '0' : phases.length === 1;
@@ -45,7 +62,7 @@ function findPlayOffer(
 
 async function toSubscriptionProduct(
   plan: SubscriptionPlan,
-  product: Iap.ProductSubscription,
+  product: ProductSubscription,
 ): Promise<SubscriptionProduct> {
   if (product.platform === 'android') {
     // The product's own price can be that of a trial phase, so the base plan's is read.
@@ -64,12 +81,12 @@ async function toSubscriptionProduct(
   const isTrialEligible =
     product.introductoryPricePaymentModeIOS === 'free-trial' &&
     !!groupId &&
-    (await Iap.isEligibleForIntroOfferIOS(groupId));
+    (await isEligibleForIntroOfferIOS(groupId));
   return { plan, displayPrice, price, currency, isTrialEligible };
 }
 
-async function fetchStoreProduct(plan: SubscriptionPlan): Promise<Iap.ProductSubscription> {
-  const [product] = (await Iap.fetchProducts({ skus: [PRODUCT_IDS[plan]], type: 'subs' })) ?? [];
+async function fetchStoreProduct(plan: SubscriptionPlan): Promise<ProductSubscription> {
+  const [product] = (await fetchProducts({ skus: [PRODUCT_IDS[plan]], type: 'subs' })) ?? [];
   if (product?.type !== 'subs') {
     throw new Error(`The store has no subscription with productId=${PRODUCT_IDS[plan]}.`);
   }
@@ -77,27 +94,24 @@ async function fetchStoreProduct(plan: SubscriptionPlan): Promise<Iap.ProductSub
 }
 
 /** Opens the store's payment sheet. The outcome arrives as an event, not as the return value. */
-function requestSubscription(
-  product: Iap.ProductSubscription,
-  withTrial: boolean,
-): Promise<unknown> {
+function requestSubscription(product: ProductSubscription, withTrial: boolean): Promise<unknown> {
   const sku = product.id;
   const offerToken =
     product.platform === 'android' ? findPlayOffer(product, withTrial)?.offerTokenAndroid : null;
   const subscriptionOffers = offerToken ? [{ sku, offerToken }] : [];
-  return Iap.requestPurchase({
+  return requestPurchase({
     type: 'subs',
     request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } },
   });
 }
 
 export function createExpoBilling(): Billing {
-  const purchasesByReceipt = new Map<string, Iap.Purchase>();
+  const purchasesByReceipt = new Map<string, Purchase>();
   let connection: Promise<unknown> | null = null;
   let isPurchasing = false;
 
   function connectToStore(): Promise<unknown> {
-    connection ??= Iap.initConnection().catch((error: unknown) => {
+    connection ??= initConnection().catch((error: unknown) => {
       connection = null;
       throw error;
     });
@@ -105,7 +119,7 @@ export function createExpoBilling(): Billing {
   }
 
   /** Retains `purchase`, which `finishTransaction` requires, and returns its receipt. */
-  async function registerPurchase(purchase: Iap.Purchase): Promise<Receipt | null> {
+  async function registerPurchase(purchase: Purchase): Promise<Receipt | null> {
     const receipt = await readReceipt(purchase);
     if (receipt) purchasesByReceipt.set(receipt.receipt, purchase);
     return receipt;
@@ -113,7 +127,7 @@ export function createExpoBilling(): Billing {
 
   async function getCurrentReceipt(): Promise<Receipt | null> {
     await connectToStore();
-    const purchases = await Iap.getAvailablePurchases();
+    const purchases = await getAvailablePurchases();
     const newestFirst = [...purchases].sort((a, b) => b.transactionDate - a.transactionDate);
     const receipts = await Promise.all(newestFirst.map(registerPurchase));
     return receipts.find((receipt) => receipt !== null) ?? null;
@@ -132,11 +146,11 @@ export function createExpoBilling(): Billing {
       if (ownedReceipt?.store === 'google') return { status: 'purchased', receipt: ownedReceipt };
 
       const product = await fetchStoreProduct(plan);
-      const storePurchase = await new Promise<Iap.Purchase>((resolve, reject) => {
+      const storePurchase = await new Promise<Purchase>((resolve, reject) => {
         subscriptions.push(
           // StoreKit repeats the existing transaction if the account already has the subscription.
-          Iap.purchaseUpdatedListener(resolve, { dedupeTransactionIOS: false }),
-          Iap.purchaseErrorListener(reject),
+          purchaseUpdatedListener(resolve, { dedupeTransactionIOS: false }),
+          purchaseErrorListener(reject),
         );
         requestSubscription(product, withTrial).catch(reject);
       });
@@ -166,7 +180,7 @@ export function createExpoBilling(): Billing {
 
     async restore() {
       await connectToStore();
-      await Iap.restorePurchases();
+      await restorePurchases();
       return getCurrentReceipt();
     },
 
@@ -174,11 +188,11 @@ export function createExpoBilling(): Billing {
       const storePurchase = purchasesByReceipt.get(receipt);
       if (!storePurchase) return;
       if ('isAcknowledgedAndroid' in storePurchase && storePurchase.isAcknowledgedAndroid) return;
-      await Iap.finishTransaction({ purchase: storePurchase, isConsumable: false });
+      await finishTransaction({ purchase: storePurchase, isConsumable: false });
     },
 
     addReceiptListener(listener) {
-      const subscription = Iap.purchaseUpdatedListener((storePurchase) => {
+      const subscription = purchaseUpdatedListener((storePurchase) => {
         if (isPurchasing) return;
         registerPurchase(storePurchase).then(
           (receipt) => receipt && listener(receipt),
@@ -191,7 +205,7 @@ export function createExpoBilling(): Billing {
 
     async openSubscriptionManagement(plan) {
       await connectToStore();
-      await Iap.deepLinkToSubscriptions({
+      await deepLinkToSubscriptions({
         skuAndroid: PRODUCT_IDS[plan],
         packageNameAndroid: ANDROID_PACKAGE_NAME,
       });

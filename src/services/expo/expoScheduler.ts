@@ -1,4 +1,25 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  dismissNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getExactAlarmPermissionsAsync,
+  getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  type NotificationResponse as ExpoResponse,
+  requestExactAlarmPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationCategoryAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { PermissionStatus } from '../permission';
@@ -18,12 +39,12 @@ const MIN_DELAY_MS = 2_000;
 
 async function registerChannelAndActions(): Promise<void> {
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    await setNotificationChannelAsync(CHANNEL_ID, {
       name: 'Task reminders',
-      importance: Notifications.AndroidImportance.HIGH,
+      importance: AndroidImportance.HIGH,
     });
   }
-  await Notifications.setNotificationCategoryAsync(
+  await setNotificationCategoryAsync(
     CATEGORY_ID,
     Object.entries(ACTION_TITLES).map(([identifier, buttonTitle]) => ({
       identifier,
@@ -34,12 +55,12 @@ async function registerChannelAndActions(): Promise<void> {
 }
 
 async function getPermissionStatus(): Promise<PermissionStatus> {
-  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  const { status, canAskAgain } = await getPermissionsAsync();
   if (Platform.OS !== 'android') return status;
 
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  const channel = await getNotificationChannelAsync(CHANNEL_ID);
   // The user can turn off the channel while the app's permission stays granted.
-  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
+  if (channel?.importance === AndroidImportance.NONE) return 'denied';
   // Android 13 reports `denied` with `canAskAgain` both before the first prompt and after one
   // refusal. The channel is created just before that prompt, so it tells the two apart.
   return status === 'denied' && canAskAgain && !channel ? 'undetermined' : status;
@@ -48,7 +69,7 @@ async function getPermissionStatus(): Promise<PermissionStatus> {
 async function getPermission(): Promise<NotificationPermission> {
   const [status, exactAlarms] = await Promise.all([
     getPermissionStatus(),
-    Notifications.getExactAlarmPermissionsAsync(),
+    getExactAlarmPermissionsAsync(),
   ]);
   return { status, canScheduleExact: exactAlarms.granted };
 }
@@ -69,10 +90,10 @@ export function createExpoScheduler(): Scheduler {
   }
 
   function reportResponse(
-    { actionIdentifier, notification }: Notifications.NotificationResponse,
+    { actionIdentifier, notification }: ExpoResponse,
     listener: (response: NotificationResponse) => void,
   ): void {
-    Notifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     const { identifier, content } = notification.request;
     // A tap that coincides with the subscription arrives as both the last response and an event.
     const responseKey = `${identifier} ${notification.date} ${actionIdentifier}`;
@@ -80,7 +101,7 @@ export function createExpoScheduler(): Scheduler {
     lastResponseKey = responseKey;
 
     // Android leaves the notification in the shade after a tap on an action.
-    Notifications.dismissNotificationAsync(identifier).catch(console.warn);
+    dismissNotificationAsync(identifier).catch(console.warn);
     const taskId = content.data?.taskId;
     listener({
       taskId: typeof taskId === 'string' ? taskId : null,
@@ -88,7 +109,7 @@ export function createExpoScheduler(): Scheduler {
     });
   }
 
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -105,11 +126,11 @@ export function createExpoScheduler(): Scheduler {
       if ((await getPermissionStatus()) !== 'granted') return 'denied';
       await ensureRegistered();
       const taskContent = taskId !== null && { data: { taskId }, categoryIdentifier: CATEGORY_ID };
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, ...taskContent },
         trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          type: SchedulableTriggerInputTypes.DATE,
           date: Math.max(Date.parse(fireAt), Date.now() + MIN_DELAY_MS),
           channelId: CHANNEL_ID,
         },
@@ -117,33 +138,33 @@ export function createExpoScheduler(): Scheduler {
       return 'scheduled';
     },
 
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    cancel: (id) => cancelScheduledNotificationAsync(id),
 
     async cancelAll() {
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      await Notifications.dismissAllNotificationsAsync();
+      await cancelAllScheduledNotificationsAsync();
+      await dismissAllNotificationsAsync();
     },
 
     async getPendingIds() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      const requests = await getAllScheduledNotificationsAsync();
       return requests.map(({ identifier }) => identifier);
     },
 
     async requestPermission() {
       await ensureRegistered();
-      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+      await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
       return getPermission();
     },
 
     async requestExactAlarms() {
-      await Notifications.requestExactAlarmPermissionsAsync();
+      await requestExactAlarmPermissionsAsync();
     },
 
     subscribeToResponses(listener) {
-      const subscription = Notifications.addNotificationResponseReceivedListener((response) =>
+      const subscription = addNotificationResponseReceivedListener((response) =>
         reportResponse(response, listener),
       );
-      const launchResponse = Notifications.getLastNotificationResponse();
+      const launchResponse = getLastNotificationResponse();
       if (launchResponse) reportResponse(launchResponse, listener);
       return () => subscription.remove();
     },
