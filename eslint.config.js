@@ -12,6 +12,10 @@ const DATE_FNS_ROOT_IMPORT = {
   name: 'date-fns',
   message: 'Import by subpath, as in date-fns/addDays. The root bundles every function.',
 };
+const ZOD_ROOT_IMPORT = {
+  name: 'zod',
+  message: 'Import zod/v3. The root adds 490 KB of bytecode, which Metro cannot tree-shake.',
+};
 const RAW_TEXT_IMPORT = {
   name: 'react-native',
   importNames: ['Text', 'Alert'],
@@ -33,7 +37,7 @@ function restrictLayers(files, layers, { paths = [], patterns = [] } = {}) {
       'no-restricted-imports': [
         'error',
         {
-          paths: [DATE_FNS_ROOT_IMPORT, ...paths],
+          paths: [DATE_FNS_ROOT_IMPORT, ZOD_ROOT_IMPORT, ...paths],
           patterns: [DEV_IMPORTS, layerImports, ...patterns],
         },
       ],
@@ -68,7 +72,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: [DATE_FNS_ROOT_IMPORT], patterns: [DEV_IMPORTS] },
+        { paths: [DATE_FNS_ROOT_IMPORT, ZOD_ROOT_IMPORT], patterns: [DEV_IMPORTS] },
       ],
     },
   },

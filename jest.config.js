@@ -13,7 +13,6 @@ const ESM_PACKAGES = [
   '@reduxjs',
   'p-queue',
   'p-timeout',
-  '@hookform',
   'fast-check',
   'pure-rand',
 ];

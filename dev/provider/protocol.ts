@@ -1,6 +1,6 @@
 /** The user messages of server/assistant, and the output that server/assistant expects. */
 
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Priority, TaskStatus } from '../../src/domain/task';
 

@@ -4,7 +4,7 @@ import { createServer, type IncomingMessage, type Server, type ServerResponse } 
 import { buffer, json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { answerAnalysis } from './analysisAnswer';
 import { answerCreate } from './createAnswer';
@@ -40,7 +40,7 @@ const chatRequestSchema = z.object({
   messages: z.tuple([z.unknown(), z.object({ content: z.string() })]),
   stream: z.literal(true),
   response_format: z.object({
-    json_schema: z.object({ name: z.enum(Object.keys(ANSWERS) as (keyof typeof ANSWERS)[]) }),
+    json_schema: z.object({ name: z.enum(Object.keys(ANSWERS) as [keyof typeof ANSWERS]) }),
   }),
 });
 

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { OpenTaskSummary, RequestProgress } from '@/domain/aiRequest';
 import type { RequestResult } from '@/domain/requestFailure';

@@ -1,7 +1,8 @@
 import axios, { AxiosError, type AxiosResponse, isAxiosError, isCancel } from 'axios';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { RequestFailure, RequestResult } from '@/domain/requestFailure';
+import type { Schema } from '@/domain/schemas';
 import type { AppConfig } from '@/services/config';
 import type { Network } from '@/services/network';
 
@@ -10,7 +11,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 export interface PostRequest<Data> {
   path: string;
   body: unknown;
-  responseSchema: z.ZodType<Data>;
+  responseSchema: Schema<Data>;
   headers?: Record<string, string>;
   signal?: AbortSignal;
 }

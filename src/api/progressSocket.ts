@@ -1,11 +1,12 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { PROGRESS_STAGES, type RequestProgress } from '@/domain/aiRequest';
+import { integerSchema } from '@/domain/schemas';
 
 const progressEventSchema = z.object({
   requestId: z.string(),
   stage: z.enum(PROGRESS_STAGES),
-  taskCount: z.int(),
+  taskCount: integerSchema,
 });
 
 interface ProgressSocketOptions {

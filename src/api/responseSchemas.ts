@@ -1,15 +1,15 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ENTITLEMENT_STATUSES } from '@/domain/entitlement';
+import { type Schema, timestampSchema } from '@/domain/schemas';
 import { SUBSCRIPTION_PLANS } from '@/domain/subscriptionProducts';
-import { timestampSchema } from '@/domain/taskDraft';
 
 import type { components } from './schema.generated';
 
 export type ServerSchemas = components['schemas'];
 
 /** A zod schema that yields the body which the OpenAPI file calls `Name`. */
-export type SchemaOf<Name extends keyof ServerSchemas> = z.ZodType<ServerSchemas[Name]>;
+export type SchemaOf<Name extends keyof ServerSchemas> = Schema<ServerSchemas[Name]>;
 
 export const tokenPairSchema = z.object({
   access: z.string(),

@@ -1,5 +1,5 @@
 import type { Priority, TaskStatus } from './task';
-import { createTextSchema, findValidationError } from './text';
+import { createTextSchema, findValidationError } from './schemas';
 
 export const MAX_PROMPT_LENGTH = 4_000;
 export const MAX_AI_REQUEST_COUNT = 50;

@@ -1,6 +1,6 @@
 import { MAX_CATEGORY_NAME_LENGTH } from '@/constants/limits';
 
-import { createRequiredTextSchema } from './text';
+import { createRequiredTextSchema } from './schemas';
 
 export interface Category {
   id: string;

@@ -1,13 +1,14 @@
 // The export file, as described in docs/data-format.md. Released versions must stay readable.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { AiRequest } from './aiRequest';
 import { categoryNameSchema } from './category';
 import type { Labels } from './labels';
+import { integerSchema, type Schema, timestampSchema } from './schemas';
 import { type Settings, settingsSchema } from './settings';
 import { tagNameSchema } from './tag';
 import { type Task, TASK_SOURCES } from './task';
-import { subtaskTitleSchema, taskDraftSchema, timestampSchema } from './taskDraft';
+import { subtaskTitleSchema, taskDraftSchema } from './taskDraft';
 
 export const EXPORT_FORMAT = 'lanewise';
 export const EXPORT_VERSION = 1;
@@ -17,19 +18,19 @@ const MAX_SORT_INDEX = 2 ** 50;
 /** RFC 3339 allows a space in place of the "T", which database tools write. */
 const instantSchema = z
   .string()
-  .overwrite((value) => value.replace(' ', 'T'))
+  .transform((value) => value.replace(' ', 'T'))
   .pipe(timestampSchema);
 const idSchema = z.string().min(1);
-const sortIndexSchema = z.int().min(-MAX_SORT_INDEX).max(MAX_SORT_INDEX);
+const sortIndexSchema = integerSchema.min(-MAX_SORT_INDEX).max(MAX_SORT_INDEX);
 
 /** Returns a schema for a list in which no two items have the same `id`. */
-function createListSchema<Item extends z.ZodType<{ id: string }>>(item: Item): z.ZodArray<Item> {
-  return z.array(item).check(({ value, issues }) => {
+function createListSchema<Item extends { id: string }>(itemSchema: Schema<Item>): Schema<Item[]> {
+  return z.array(itemSchema).superRefine((items, context) => {
     const ids = new Set<string>();
-    const index = value.findIndex(({ id }) => ids.size === ids.add(id).size);
+    const index = items.findIndex(({ id }) => ids.size === ids.add(id).size);
     if (index === -1) return;
     const message = 'An earlier entry has the same id.';
-    issues.push({ code: 'custom', input: value, path: [index, 'id'], message });
+    context.addIssue({ code: 'custom', path: [index, 'id'], message });
   });
 }
 
@@ -62,11 +63,11 @@ const taskSchema = taskDraftSchema
   })
   .refine(({ status, completedAt }) => (status === 'done') === (completedAt !== null), {
     path: ['completedAt'],
-    error: 'A task has a completion time when its status is “done”, and only then.',
+    message: 'A task has a completion time when its status is “done”, and only then.',
   })
   .refine(({ repeatFrequency, dueAt }) => repeatFrequency === null || dueAt !== null, {
     path: ['dueAt'],
-    error: 'A repeating task needs a due date.',
+    message: 'A repeating task needs a due date.',
   })
   .transform((task): Task => ({
     ...task,
@@ -97,7 +98,7 @@ export type PortableSettings = z.infer<typeof portableSettingsSchema>;
 /** The fields that every version of the format keeps. */
 export const exportHeaderSchema = z.object({
   format: z.literal(EXPORT_FORMAT),
-  version: z.int().positive(),
+  version: integerSchema.positive(),
 });
 
 /** Unknown keys are dropped at every level. */

@@ -63,6 +63,14 @@ it.each<[string, Parameters<typeof editExport>[0]]>([
   expect(detail?.split(': ')[0]).toBe(path);
 });
 
+it('lists the accepted values instead of quoting an unknown one', () => {
+  const text = editExport((file) => (file.tasks[0].priority = 'x'.repeat(100_000)));
+
+  expect(getRejection(text).detail).toBe(
+    'tasks › entry 1 › priority: Use one of: high, medium, low.',
+  );
+});
+
 it('anchors a repeat rule without an anchor at the due date', () => {
   const { tasks } = parseExportFile(
     editExport((file) => (file.tasks[2].repeatFrequency = 'daily')),

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import {
   EXPORT_FORMAT,
@@ -37,8 +37,15 @@ function parseJson(text: string): unknown {
   }
 }
 
+/** Words an issue whose schema has no message. The default would quote a value of any length. */
+const getFallbackMessage: z.ZodErrorMap = (issue, { data, defaultError }) => {
+  if (data === undefined) return { message: 'This value is missing.' };
+  if (issue.code !== 'invalid_enum_value') return { message: `${defaultError}.` };
+  return { message: `Use one of: ${issue.options.join(', ')}.` };
+};
+
 /** "tasks › entry 12 › title: Enter a title." */
-function describeIssue({ path, message }: z.core.$ZodIssue): string {
+function describeIssue({ path, message }: z.ZodIssue): string {
   const steps = path.map((key) => (typeof key === 'number' ? `entry ${key + 1}` : String(key)));
   return `${steps.join(' › ')}: ${message}`;
 }
@@ -54,7 +61,7 @@ export function parseExportFile(text: string): ExportFile {
     throw new ImportFileError('newerVersion');
   }
 
-  const { data, error } = exportFileSchema.safeParse(value);
+  const { data, error } = exportFileSchema.safeParse(value, { errorMap: getFallbackMessage });
   if (!data)
     throw new ImportFileError('invalid', error.issues[0] && describeIssue(error.issues[0]));
   return data;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { categoryNameSchema } from './category';
 import { isSameName } from './labelNames';
@@ -27,7 +27,7 @@ const NAME_SCHEMAS = { tag: tagNameSchema, category: categoryNameSchema };
 export function createLabelDraftSchema(
   kind: LabelKind,
   otherLabels: readonly Label[],
-): z.ZodType<LabelDraft, LabelDraft> {
+): z.ZodType<LabelDraft> {
   const isUnique = (name: string): boolean =>
     otherLabels.every((label) => !isSameName(label.name, name));
 

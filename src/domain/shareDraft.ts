@@ -5,7 +5,7 @@ import { joinLines, parseSharedContent, type SharedContent } from './share';
 import { findList, type SharedList } from './shareList';
 import type { Subtask, Task } from './task';
 import { EMPTY_TASK_DRAFT, type TaskDraft, taskDraftSchema } from './taskDraft';
-import { findValidationError } from './text';
+import { findValidationError } from './schemas';
 import { cutText } from './textCut';
 
 /** How a list in the notes is saved: as it is, as subtasks, or as one task per item. */

@@ -1,6 +1,6 @@
 import { MAX_TAG_NAME_LENGTH } from '@/constants/limits';
 
-import { createRequiredTextSchema } from './text';
+import { createRequiredTextSchema } from './schemas';
 
 export const TAG_COLORS = [
   '#00AEEF',

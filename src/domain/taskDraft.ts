@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   MAX_DESCRIPTION_LENGTH,
@@ -8,14 +8,9 @@ import {
 } from '@/constants/limits';
 
 import { type Category, categoryNameSchema } from './category';
+import { createRequiredTextSchema, createTextSchema, timestampSchema } from './schemas';
 import { type Tag, tagNameSchema } from './tag';
 import { PRIORITIES, REPEAT_FREQUENCIES, type Task, TASK_STATUSES } from './task';
-import { createRequiredTextSchema, createTextSchema } from './text';
-
-/** Accepts an ISO 8601 instant with any offset and yields the `Date.toISOString()` format. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .transform((value) => new Date(value).toISOString());
 
 export const subtaskTitleSchema = createRequiredTextSchema('subtask', MAX_SUBTASK_TITLE_LENGTH);
 

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
+import { integerSchema } from './schemas';
 import { PRIORITIES, TASK_STATUSES } from './task';
 import { subtaskTitleSchema, taskDraftSchema } from './taskDraft';
 
@@ -9,14 +10,16 @@ const proposedTaskSchema = taskDraftSchema
     subtaskTitles: z.array(subtaskTitleSchema),
     phase: z.string().nullable(),
     /** Indexes into the proposal's `tasks`. They can be out of range or form cycles. */
-    dependsOn: z.array(z.int()),
+    dependsOn: z.array(integerSchema),
   });
 
 /** The assistant's answer in create and plan mode. */
 export const taskProposalSchema = z.object({
   mode: z.enum(['create', 'plan']),
   title: z.string(),
-  phases: z.array(z.object({ name: z.string(), startDate: z.iso.date(), endDate: z.iso.date() })),
+  phases: z.array(
+    z.object({ name: z.string(), startDate: z.string().date(), endDate: z.string().date() }),
+  ),
   tasks: z.array(proposedTaskSchema),
 });
 
@@ -25,8 +28,8 @@ const proposedChangeSchema = z.object({
   taskQuery: z.string(),
   status: z.enum(TASK_STATUSES).nullable(),
   priority: z.enum(PRIORITIES).nullable(),
-  dueDate: z.iso.date().nullable(),
-  dueTime: z.iso.time({ precision: -1 }).nullable(),
+  dueDate: z.string().date().nullable(),
+  dueTime: z.string().time().length('HH:MM'.length).nullable(),
   removesDueDate: z.boolean(),
 });
 

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { timestampSchema } from './taskDraft';
+import { integerSchema, timestampSchema } from './schemas';
 
 const riskLevelSchema = z.enum(['low', 'medium', 'high']);
 
@@ -29,7 +29,7 @@ const RECOMMENDATION_REASONS = [
 /** The assistant's answer in analyze mode. Every task index must be below `sentTaskCount`. */
 // eslint-disable-next-line tseslint/explicit-function-return-type -- WorkloadReport is inferred from it.
 export function createWorkloadReportSchema(sentTaskCount: number) {
-  const taskIndex = z.int().min(0).lt(sentTaskCount);
+  const taskIndex = integerSchema.min(0).lt(sentTaskCount);
   const taskIndexes = z.array(taskIndex);
   return z.object({
     mode: z.literal('analyze'),
@@ -40,7 +40,7 @@ export function createWorkloadReportSchema(sentTaskCount: number) {
     fullDayLoad: z.number().positive(),
     days: z.array(
       z.object({
-        date: z.iso.date(),
+        date: z.string().date(),
         load: z.number(),
         loadByPriority: z.object({ high: z.number(), medium: z.number(), low: z.number() }),
         taskIndexes,
@@ -51,10 +51,10 @@ export function createWorkloadReportSchema(sentTaskCount: number) {
         kind: z.enum(REASON_KINDS),
         points: z.number(),
         taskIndexes,
-        highPriorityCount: z.int(),
+        highPriorityCount: integerSchema,
         load: z.number(),
-        dates: z.array(z.iso.date()),
-        oldestOverdueDayCount: z.int().nullable(),
+        dates: z.array(z.string().date()),
+        oldestOverdueDayCount: integerSchema.nullable(),
       }),
     ),
     doNext: z.array(
@@ -62,8 +62,8 @@ export function createWorkloadReportSchema(sentTaskCount: number) {
         taskIndex,
         action: z.enum(['work', 'unblock']),
         reason: z.enum(RECOMMENDATION_REASONS),
-        dueDayOffset: z.int().nullable(),
-        remainingSubtaskCount: z.int(),
+        dueDayOffset: integerSchema.nullable(),
+        remainingSubtaskCount: integerSchema,
       }),
     ),
     moves: z.array(z.object({ taskIndex, fromDueAt: timestampSchema, toDueAt: timestampSchema })),

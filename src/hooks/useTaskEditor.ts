@@ -3,12 +3,8 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { v4 as createId } from 'uuid';
 
-import {
-  DISCARD_CHANGES_QUESTION,
-  type TaskFormControl,
-  useTaskForm,
-} from '@/components/Tasks/useTaskForm';
-import { playErrorHaptic, playSuccessHaptic } from '@/components/ui';
+import { DISCARD_CHANGES_QUESTION, useTaskForm } from '@/components/Tasks/useTaskForm';
+import { type Form, playSuccessHaptic } from '@/components/ui';
 import { getDraftChanges, hasDraftChanges } from '@/domain/draftChanges';
 import type { Labels } from '@/domain/labels';
 import type { ReminderBlocker } from '@/domain/reminderStatus';
@@ -25,7 +21,7 @@ import { useAppSelector } from './useStore';
 import { useTask } from './useTask';
 
 interface TaskEditorModel {
-  control: TaskFormControl;
+  form: Form<TaskDraft>;
   labels: Labels;
   reminderBlocker: ReminderBlocker | null;
   hasChanges: boolean;
@@ -75,7 +71,9 @@ export function useTaskEditor(taskId: string | null, initialDraft: TaskDraft): T
     return updateTasks(hasDraftChanges(initialDraft, draft) ? [{ taskId, draft: changes }] : []);
   }
 
-  async function submitDraft(draft: TaskDraft): Promise<void> {
+  async function submitDraft(): Promise<void> {
+    const draft = form.validateValues();
+    if (!draft) return;
     Keyboard.dismiss();
     if (!(await runSave(getSaveThunk(draft)))) return;
     if (draft.status === 'done' && initialDraft.status !== 'done') playSuccessHaptic();
@@ -84,13 +82,13 @@ export function useTaskEditor(taskId: string | null, initialDraft: TaskDraft): T
   }
 
   return {
-    control: form.control,
+    form,
     labels,
     reminderBlocker,
     hasChanges,
     isSaving,
     saveError,
-    saveTask: () => void form.handleSubmit(submitDraft, playErrorHaptic)(),
+    saveTask: () => void submitDraft(),
     closeEditor: () => navigation.goBack(),
   };
 }

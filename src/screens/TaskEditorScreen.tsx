@@ -53,7 +53,7 @@ function TaskEditor({ taskId, initialDraft }: TaskEditorProps): ReactNode {
       }
     >
       <TaskForm
-        control={editor.control}
+        form={editor.form}
         labels={editor.labels}
         reminderBlocker={editor.reminderBlocker}
         shouldFocusTitle={isNew}

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import { useDateFormatter, useNow } from '@/components/Clock/ClockContext';
 import { TaskForm } from '@/components/Tasks/TaskForm';
@@ -19,7 +18,6 @@ import { SPACING } from '@/constants/theme';
 import type { Labels } from '@/domain/labels';
 import { findRequiredDueAt, getPlanDependencies, type Plan, type PlanTask } from '@/domain/plan';
 import type { ReminderBlocker } from '@/domain/reminderStatus';
-import type { TaskDraft } from '@/domain/taskDraft';
 
 interface PlanTaskSheetProps {
   isOpen: boolean;
@@ -48,7 +46,7 @@ export function PlanTaskSheet({
   const { form, hasChanges } = useTaskForm(task);
   const [subtaskTitles, setSubtaskTitles] = useState(task.subtaskTitles);
   const [dependsOn, setDependsOn] = useState(task.dependsOn);
-  const dueAt = useWatch({ control: form.control, name: 'dueAt' });
+  const { dueAt } = form.values;
   const requiredDueAt = findRequiredDueAt(plan, { ...task, dueAt, dependsOn });
   const isGuarded =
     hasChanges || subtaskTitles !== task.subtaskTitles || dependsOn !== task.dependsOn;
@@ -57,7 +55,9 @@ export function PlanTaskSheet({
     if (!isGuarded || (await confirm(DISCARD_CHANGES_QUESTION))) onClose();
   }
 
-  function submitDraft(draft: TaskDraft): void {
+  function submitDraft(): void {
+    const draft = form.validateValues();
+    if (!draft) return;
     if (requiredDueAt === null) onSave({ ...task, ...draft, subtaskTitles, dependsOn });
     else playErrorHaptic();
   }
@@ -77,14 +77,11 @@ export function PlanTaskSheet({
               message={`It waits on a task due ${dateFormatter.formatDateTime(requiredDueAt, now)}. Pick a later date, or remove the link under Waits on.`}
             />
           )}
-          <Button
-            label="Save changes"
-            onPress={() => void form.handleSubmit(submitDraft, playErrorHaptic)()}
-          />
+          <Button label="Save changes" onPress={submitDraft} />
         </>
       }
     >
-      <TaskForm control={form.control} labels={labels} reminderBlocker={reminderBlocker} />
+      <TaskForm form={form} labels={labels} reminderBlocker={reminderBlocker} />
       <RemovableItems
         title="Subtasks"
         removeLabel="Remove subtask"

@@ -1,9 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, type ReactNode } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton, Sheet, TextField } from '@/components/ui';
+import { Button, IconButton, Sheet, TextField, useForm } from '@/components/ui';
 import { MAX_CATEGORY_NAME_LENGTH, MAX_TAG_NAME_LENGTH } from '@/constants/limits';
 import {
   createLabelDraftSchema,
@@ -45,22 +43,24 @@ export function LabelEditorSheet({
   const styles = useStyles();
   const { name, color } = label ?? newLabelDraft;
   const otherLabels = labels.filter(({ id }) => id !== label?.id);
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty, isSubmitting },
-  } = useForm<LabelDraft>({
-    defaultValues: { name, color },
-    resolver: zodResolver(createLabelDraftSchema(kind, otherLabels)),
-  });
+  const { values, errors, setValue, validateValues } = useForm(
+    createLabelDraftSchema(kind, otherLabels),
+    { name, color },
+  );
+  const hasChanges = values.name !== name || values.color !== color;
+  const [isSaving, setIsSaving] = useState(false);
 
-  // A second tap can arrive before `isSubmitting` has disabled the button.
+  // A second tap can arrive before `isSaving` has disabled the button.
   const isSavingRef = useRef(false);
   const submitForm = async (): Promise<void> => {
     if (isSavingRef.current) return;
+    const draft = validateValues();
+    if (!draft) return;
     isSavingRef.current = true;
-    await handleSubmit(onSave)();
+    setIsSaving(true);
+    await onSave(draft);
     isSavingRef.current = false;
+    setIsSaving(false);
   };
 
   return (
@@ -68,8 +68,8 @@ export function LabelEditorSheet({
       title={label ? `Edit ${kind}` : `New ${kind}`}
       subtitle={subtitle}
       isOpen={isOpen}
-      isGuarded={isDirty}
-      onClose={() => onClose(isDirty)}
+      isGuarded={hasChanges}
+      onClose={() => onClose(hasChanges)}
       footer={
         <View style={styles.actions}>
           {label && (
@@ -84,47 +84,32 @@ export function LabelEditorSheet({
           )}
           <Button
             label={label ? 'Save' : `Add ${kind}`}
-            isLoading={isSubmitting}
+            isLoading={isSaving}
             onPress={submitForm}
             style={styles.saveButton}
           />
         </View>
       }
     >
-      <LabelFields kind={kind} control={control} autoFocus={!label} onSubmit={submitForm} />
-    </Sheet>
-  );
-}
-
-interface LabelFieldsProps {
-  kind: LabelKind;
-  control: Control<LabelDraft>;
-  autoFocus: boolean;
-  onSubmit: () => void;
-}
-
-function LabelFields({ kind, control, autoFocus, onSubmit }: LabelFieldsProps): ReactNode {
-  const name = useController({ control, name: 'name' });
-  const color = useController({ control, name: 'color' });
-
-  return (
-    <>
       <TextField
         label="Name"
-        value={name.field.value}
-        error={name.fieldState.error?.message}
+        value={values.name}
+        error={errors.name}
         characterLimit={kind === 'tag' ? MAX_TAG_NAME_LENGTH : MAX_CATEGORY_NAME_LENGTH}
-        autoFocus={autoFocus}
+        autoFocus={!label}
         autoCapitalize={kind === 'tag' ? 'none' : 'sentences'}
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={name.field.onChange}
-        onSubmitEditing={onSubmit}
+        onChangeText={(text) => setValue('name', text)}
+        onSubmitEditing={submitForm}
       />
       {kind === 'tag' && (
-        <TagColorPicker value={color.field.value} onChange={color.field.onChange} />
+        <TagColorPicker
+          value={values.color}
+          onChange={(nextColor) => setValue('color', nextColor)}
+        />
       )}
-    </>
+    </Sheet>
   );
 }
 

@@ -4,7 +4,7 @@ import { Icon, ListGroup, ListRow, Sheet, TextField } from '@/components/ui';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/constants/limits';
 import { type Category, categoryNameSchema } from '@/domain/category';
 import { appendName, filterLabels, includesName, resolveName } from '@/domain/labelNames';
-import { findValidationError } from '@/domain/text';
+import { findValidationError } from '@/domain/schemas';
 
 interface CategoryFieldProps {
   /** The stored categories. */

@@ -5,7 +5,8 @@ import { CheckboxMark, FieldMessage, Icon, TextInput, type TextInputProps } from
 import { MAX_SUBTASK_TITLE_LENGTH } from '@/constants/limits';
 import type { Subtask } from '@/domain/task';
 import { subtaskTitleSchema } from '@/domain/taskDraft';
-import { findValidationError, replaceLineBreaks } from '@/domain/text';
+import { findValidationError } from '@/domain/schemas';
+import { replaceLineBreaks } from '@/domain/text';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { useTheme } from '@/theme';
 

@@ -11,7 +11,7 @@ import {
   resolveName,
 } from '@/domain/labelNames';
 import { type Tag, tagNameSchema } from '@/domain/tag';
-import { findValidationError } from '@/domain/text';
+import { findValidationError } from '@/domain/schemas';
 import { createStyleHook } from '@/theme';
 
 /** Unselected tags after this many are hidden until the user expands the list. */

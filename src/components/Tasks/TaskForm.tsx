@@ -1,10 +1,17 @@
 import type { ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
 
-import { ListGroup, PriorityControl, Section, StatusControl, TextField } from '@/components/ui';
+import {
+  type Form,
+  ListGroup,
+  PriorityControl,
+  Section,
+  StatusControl,
+  TextField,
+} from '@/components/ui';
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import type { Labels } from '@/domain/labels';
 import type { ReminderBlocker } from '@/domain/reminderStatus';
+import type { TaskDraft } from '@/domain/taskDraft';
 import { createStyleHook } from '@/theme';
 
 import { CategoryField } from './CategoryField';
@@ -13,11 +20,10 @@ import { ReminderHint } from './ReminderHint';
 import { RepeatField } from './RepeatField';
 import { TagField } from './TagField';
 import { TitleFields } from './TitleFields';
-import type { TaskFormControl } from './useTaskForm';
 
 interface TaskFormProps {
   /** From `useTaskForm`. */
-  control: TaskFormControl;
+  form: Form<TaskDraft>;
   labels: Labels;
   reminderBlocker: ReminderBlocker | null;
   shouldFocusTitle?: boolean;
@@ -25,88 +31,60 @@ interface TaskFormProps {
 
 /** Every field of a `TaskDraft`. The parent scrolls it and spaces its sections. */
 export function TaskForm({
-  control,
+  form,
   labels,
   reminderBlocker,
   shouldFocusTitle = false,
 }: TaskFormProps): ReactNode {
   const styles = useStyles();
-  const [status, dueAt] = useWatch({ control, name: ['status', 'dueAt'] });
+  const { values, errors, setValue, registerInput } = form;
 
   return (
     <>
-      <TitleFields control={control} shouldFocusTitle={shouldFocusTitle} />
+      <TitleFields form={form} shouldFocusTitle={shouldFocusTitle} />
       <Section variant="label" title="Priority">
-        <Controller
-          control={control}
-          name="priority"
-          render={({ field }) => <PriorityControl value={field.value} onChange={field.onChange} />}
+        <PriorityControl
+          value={values.priority}
+          onChange={(priority) => setValue('priority', priority)}
         />
       </Section>
       <Section variant="label" title="Status">
-        <Controller
-          control={control}
-          name="status"
-          render={({ field }) => <StatusControl value={field.value} onChange={field.onChange} />}
-        />
+        <StatusControl value={values.status} onChange={(status) => setValue('status', status)} />
       </Section>
       <Section variant="label" title="Due">
-        <Controller
-          control={control}
-          name="dueAt"
-          render={({ field }) => <DueDateField value={field.value} onChange={field.onChange} />}
-        />
-        <ReminderHint status={status} dueAt={dueAt} blocker={reminderBlocker} />
+        <DueDateField value={values.dueAt} onChange={(dueAt) => setValue('dueAt', dueAt)} />
+        <ReminderHint status={values.status} dueAt={values.dueAt} blocker={reminderBlocker} />
       </Section>
       <Section variant="label" title="Tags">
-        <Controller
-          control={control}
-          name="tagNames"
-          render={({ field: { ref, value, onChange } }) => (
-            <TagField inputRef={ref} tags={labels.tags} value={value} onChange={onChange} />
-          )}
+        <TagField
+          inputRef={(input) => registerInput('tagNames', input)}
+          tags={labels.tags}
+          value={values.tagNames}
+          onChange={(tagNames) => setValue('tagNames', tagNames)}
         />
       </Section>
       <ListGroup>
-        <Controller
-          control={control}
-          name="repeatFrequency"
-          render={({ field }) => (
-            <RepeatField
-              hasDueDate={dueAt !== null}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+        <RepeatField
+          hasDueDate={values.dueAt !== null}
+          value={values.repeatFrequency}
+          onChange={(frequency) => setValue('repeatFrequency', frequency)}
         />
-        <Controller
-          control={control}
-          name="categoryName"
-          render={({ field }) => (
-            <CategoryField
-              categories={labels.categories}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+        <CategoryField
+          categories={labels.categories}
+          value={values.categoryName}
+          onChange={(categoryName) => setValue('categoryName', categoryName)}
         />
       </ListGroup>
-      <Controller
-        control={control}
-        name="notes"
-        render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
-          <TextField
-            ref={ref}
-            label="Notes"
-            placeholder="Details, links, anything to remember"
-            value={value}
-            error={error?.message}
-            characterLimit={MAX_NOTES_LENGTH}
-            multiline
-            onChangeText={onChange}
-            style={styles.notes}
-          />
-        )}
+      <TextField
+        ref={(input) => registerInput('notes', input)}
+        label="Notes"
+        placeholder="Details, links, anything to remember"
+        value={values.notes}
+        error={errors.notes}
+        characterLimit={MAX_NOTES_LENGTH}
+        multiline
+        onChangeText={(notes) => setValue('notes', notes)}
+        style={styles.notes}
       />
     </>
   );

@@ -1,86 +1,64 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { Controller, useFormState } from 'react-hook-form';
-import { type TextInputInstance, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-import { FieldMessage, TextInput } from '@/components/ui';
+import { FieldMessage, type Form, TextInput } from '@/components/ui';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '@/constants/limits';
+import type { TaskDraft } from '@/domain/taskDraft';
 import { replaceLineBreaks } from '@/domain/text';
 import { createStyleHook } from '@/theme';
 
-import type { TaskFormControl } from './useTaskForm';
-
 interface TitleFieldsProps {
-  control: TaskFormControl;
+  form: Form<TaskDraft>;
   shouldFocusTitle: boolean;
 }
 
 /** The title and the description, in one frame. */
-export function TitleFields({ control, shouldFocusTitle }: TitleFieldsProps): ReactNode {
+export function TitleFields({ form, shouldFocusTitle }: TitleFieldsProps): ReactNode {
   const styles = useStyles();
-  const descriptionRef = useRef<TextInputInstance | null>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const { errors } = useFormState({ control, name: ['title', 'description'] });
+  const { values, errors, setValue, registerInput, focusInput } = form;
   const isInvalid = errors.title !== undefined || errors.description !== undefined;
   const focusProps = { onFocus: () => setIsFocused(true), onBlur: () => setIsFocused(false) };
 
   return (
     <View style={[styles.frame, isInvalid ? styles.invalid : isFocused && styles.focused]}>
-      <Controller
-        control={control}
-        name="title"
-        render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
-          <>
-            <TextInput
-              ref={ref}
-              label="Title"
-              placeholder="Task title"
-              accessibilityHint={error?.message}
-              variant="prompt"
-              weight="semibold"
-              value={value}
-              autoFocus={shouldFocusTitle}
-              multiline
-              returnKeyType="next"
-              submitBehavior="submit"
-              onChangeText={(text) => onChange(replaceLineBreaks(text))}
-              onSubmitEditing={() => descriptionRef.current?.focus()}
-              {...focusProps}
-              style={styles.title}
-            />
-            <FieldMessage
-              error={error?.message}
-              characterLimit={MAX_TITLE_LENGTH}
-              characterCount={value.length}
-            />
-          </>
-        )}
+      <TextInput
+        ref={(input) => registerInput('title', input)}
+        label="Title"
+        placeholder="Task title"
+        accessibilityHint={errors.title}
+        variant="prompt"
+        weight="semibold"
+        value={values.title}
+        autoFocus={shouldFocusTitle}
+        multiline
+        returnKeyType="next"
+        submitBehavior="submit"
+        onChangeText={(text) => setValue('title', replaceLineBreaks(text))}
+        onSubmitEditing={() => focusInput('description')}
+        {...focusProps}
+        style={styles.title}
       />
-      <Controller
-        control={control}
-        name="description"
-        render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
-          <>
-            <TextInput
-              ref={(input) => {
-                ref(input);
-                descriptionRef.current = input;
-              }}
-              label="Description"
-              placeholder="Description"
-              accessibilityHint={error?.message}
-              value={value}
-              multiline
-              onChangeText={onChange}
-              {...focusProps}
-              style={styles.description}
-            />
-            <FieldMessage
-              error={error?.message}
-              characterLimit={MAX_DESCRIPTION_LENGTH}
-              characterCount={value.length}
-            />
-          </>
-        )}
+      <FieldMessage
+        error={errors.title}
+        characterLimit={MAX_TITLE_LENGTH}
+        characterCount={values.title.length}
+      />
+      <TextInput
+        ref={(input) => registerInput('description', input)}
+        label="Description"
+        placeholder="Description"
+        accessibilityHint={errors.description}
+        value={values.description}
+        multiline
+        onChangeText={(text) => setValue('description', text)}
+        {...focusProps}
+        style={styles.description}
+      />
+      <FieldMessage
+        error={errors.description}
+        characterLimit={MAX_DESCRIPTION_LENGTH}
+        characterCount={values.description.length}
       />
     </View>
   );

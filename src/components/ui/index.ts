@@ -43,3 +43,4 @@ export { FieldMessage, TextField } from './TextField';
 export { TextInput, type TextInputProps } from './TextInput';
 export { Toast, type ToastData } from './Toast';
 export { useAnnouncement } from './useAnnouncement';
+export { type Form, useForm } from './useForm';
