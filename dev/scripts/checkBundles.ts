@@ -1,4 +1,4 @@
-/** Exports the production Hermes bundles, prints their size, and fails if they hold dev tooling. */
+/** Exports the production Hermes bundles, and fails if they are too large or hold dev tooling. */
 import { execFileSync } from 'node:child_process';
 import { globSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -10,6 +10,7 @@ const PLATFORMS = ['ios', 'android'];
 /** Source maps give each path from the project root. */
 const DEV_SOURCE_PATTERN = /^\/(dev|test|e2e|bench)\/|^\/src\/.*\.test\.tsx?$/;
 const ENTRY_SOURCE = '/index.ts';
+const MAX_BYTECODE_BYTES = 5_000_000;
 
 function exportBundles(outputDirectory: string): void {
   const options = [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps'];
@@ -33,7 +34,14 @@ function checkBundle(outputDirectory: string, platform: string): void {
     throw new Error(`The bundle for platform=${platform} contains ${devSources.join(', ')}`);
   }
 
-  const sizeMb = (statSync(bundlePath).size / 1e6).toFixed(2);
+  const { size } = statSync(bundlePath);
+  if (size > MAX_BYTECODE_BYTES) {
+    throw new Error(
+      `The bundle for platform=${platform} has ${size} bytes, over ${MAX_BYTECODE_BYTES}`,
+    );
+  }
+
+  const sizeMb = (size / 1e6).toFixed(2);
   console.log(`${platform}: ${sizeMb} MB of bytecode, ${sources.length} modules, no dev tooling`);
 }
 
