@@ -36,15 +36,30 @@ export async function insertRows<RowTable extends Table>(
   }
 }
 
-/** Returns the arguments of a `json_object` call that has one key per field of `table`. */
-export function getJsonObjectArguments(table: Table): string {
-  return Object.entries<Column>(getTableColumns(table))
-    .map(([field, { name, dataType }]) => {
-      const column = `${getTableName(table)}.${name}`;
-      const value = dataType === 'boolean' ? `json(iif(${column}, 'true', 'false'))` : column;
-      return `'${field}', ${value}`;
-    })
-    .join(', ');
+interface RowCodec<Row> {
+  /** An SQL expression for a row as a JSON array. Keys would double the text to write and parse. */
+  expression: string;
+  decodeRow(values: readonly unknown[]): Row;
+}
+
+export function createRowCodec<RowTable extends Table>(
+  table: RowTable,
+): RowCodec<RowTable['$inferSelect']> {
+  const columns = Object.entries<Column>(getTableColumns(table));
+  const names = columns.map(([, { name }]) => `${getTableName(table)}.${name}`);
+  const fields = columns.map(([key, { dataType }]) => ({ key, isBoolean: dataType === 'boolean' }));
+  // Copying a template gives every row the same shape, which is faster than adding keys one by one.
+  const emptyRow = Object.fromEntries(fields.map(({ key }) => [key, null]));
+  return {
+    expression: `json_array(${names})`,
+    decodeRow(values) {
+      const row: Record<string, unknown> = { ...emptyRow };
+      fields.forEach(({ key, isBoolean }, index) => {
+        row[key] = isBoolean ? values[index] === 1 : values[index];
+      });
+      return row;
+    },
+  };
 }
 
 /** Returns `column IN (values)` with a single parameter, so `values` can have any length. */

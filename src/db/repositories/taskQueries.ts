@@ -2,30 +2,39 @@ import { and, count, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { BoardFilter } from '@/domain/boardFilter';
 import { OPEN_STATUSES, type Task } from '@/domain/task';
-import type { SortKey } from '@/domain/taskOrder';
+import { compareSortKeys, type SortKey } from '@/domain/taskOrder';
 
 import type { Session } from '../database';
 import { subtasks, taskDependencies, tasks, taskTags } from '../schema';
-import { getJsonObjectArguments, isIn } from '../sql';
+import { createRowCodec, isIn } from '../sql';
 
-/** Four JSON cells: a task's own fields, its tag ids, its dependencies and its subtasks. */
+const taskCodec = createRowCodec(tasks);
+const subtaskCodec = createRowCodec(subtasks);
+
+/**
+ * Four JSON cells: a task's own fields, its tag ids, its dependencies and its subtasks. The lists are
+ * unordered, because an ordered aggregate builds a temporary b-tree for every task.
+ */
 const TASK_CELLS = sql.raw(`
-  json_object(${getJsonObjectArguments(tasks)}),
-  (SELECT json_group_array(tag_id ORDER BY task_tags.sort_index)
+  ${taskCodec.expression},
+  (SELECT json_group_array(json_array(task_tags.sort_index, tag_id))
     FROM task_tags WHERE task_id = tasks.id),
-  (SELECT json_group_array(depends_on_id ORDER BY task_dependencies.sort_index)
+  (SELECT json_group_array(json_array(task_dependencies.sort_index, depends_on_id))
     FROM task_dependencies WHERE task_id = tasks.id),
-  (SELECT json_group_array(
-      json_object(${getJsonObjectArguments(subtasks)}) ORDER BY subtasks.sort_index, subtasks.id)
-    FROM subtasks WHERE task_id = tasks.id)`);
+  (SELECT json_group_array(${subtaskCodec.expression}) FROM subtasks WHERE task_id = tasks.id)`);
 
 type TaskRow = [fields: string, tagIds: string, dependsOn: string, subtasks: string];
 
+function parseOrderedIds(json: string): string[] {
+  const entries: [sortIndex: number, id: string][] = JSON.parse(json);
+  return entries.sort((first, second) => first[0] - second[0]).map(([, id]) => id);
+}
+
 function parseTaskRow([fields, tagIds, dependsOn, subtaskRows]: TaskRow): Task {
-  const task: Task = JSON.parse(fields);
-  task.tagIds = JSON.parse(tagIds);
-  task.dependsOn = JSON.parse(dependsOn);
-  task.subtasks = JSON.parse(subtaskRows);
+  const task = taskCodec.decodeRow(JSON.parse(fields)) as Task;
+  task.tagIds = parseOrderedIds(tagIds);
+  task.dependsOn = parseOrderedIds(dependsOn);
+  task.subtasks = JSON.parse(subtaskRows).map(subtaskCodec.decodeRow).sort(compareSortKeys);
   return task;
 }
 
