@@ -1,4 +1,5 @@
 import { DONE_PAGE_SIZE } from '@/constants/limits';
+import * as taskQueries from '@/db/repositories/taskQueries';
 import { filterTasks } from '@/domain/boardFilter';
 
 import { buildTestTag, buildTestTask, getTimestampInDays } from '../../../test/builders';
@@ -145,4 +146,17 @@ describe('Done', () => {
 
     expect(app.getColumnTitles('done')[0]).toBe(doneIds[DONE_PAGE_SIZE]);
   });
+});
+
+it('stores no bulk change when the board cannot be reread', async () => {
+  const tasks = [
+    buildTestTask({ id: 'A', priority: 'low' }),
+    buildTestTask({ id: 'B', priority: 'high' }),
+  ];
+  const app = await createTestStore({ tasks });
+  jest.spyOn(taskQueries, 'findOpenTasks').mockRejectedValueOnce(new Error('I/O error'));
+
+  await expect(app.dispatch(sortColumn('todo', 'priority'))).rejects.toThrow('I/O error');
+
+  expect(await app.getStoredTasks()).toMatchObject([{ id: 'A' }, { id: 'B' }]);
 });

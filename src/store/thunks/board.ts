@@ -4,8 +4,9 @@ import { findBoard } from '@/db/repositories/board';
 import { getColumnTaskIds, renumberTasks } from '@/db/repositories/columnOrder';
 import { findLabels } from '@/db/repositories/labels';
 import { countDoneTasks, findDoneTasks } from '@/db/repositories/taskQueries';
-import { hasUnloadedDoneTasks } from '@/domain/board';
+import { type Board, hasUnloadedDoneTasks } from '@/domain/board';
 import type { BoardFilter } from '@/domain/boardFilter';
+import type { Labels } from '@/domain/labels';
 import type { TaskStatus } from '@/domain/task';
 
 import { dataCommitted } from '../actions';
@@ -15,28 +16,47 @@ import { toastActions } from '../slices/toastSlice';
 import type { AppThunk } from '../store';
 import { reconcileReminders } from './reminders';
 
-/** Rereads the labels and the board through `session`. Deleted tags leave the filter. */
-export const reloadBoard =
-  (session: Session): AppThunk =>
-  async (dispatch, getState) => {
-    const { filter, columns } = getState().board;
-    const labels = await findLabels(session);
-    const tagIds = filter.tagIds.filter((tagId) => labels.tags.some((tag) => tag.id === tagId));
-    const doneLimit = Math.max(columns.done.length, DONE_PAGE_SIZE);
-    const board = await findBoard(session, { ...filter, tagIds }, doneLimit);
+interface BoardSnapshot {
+  labels: Labels;
+  board: Board;
+}
+
+/** Reads the labels, and as much of the board as `current` holds. Deleted tags leave the filter. */
+async function findSnapshot(session: Session, { filter, columns }: Board): Promise<BoardSnapshot> {
+  const labels = await findLabels(session);
+  const tagIds = filter.tagIds.filter((tagId) => labels.tags.some((tag) => tag.id === tagId));
+  const doneLimit = Math.max(columns.done.length, DONE_PAGE_SIZE);
+  return { labels, board: await findBoard(session, { ...filter, tagIds }, doneLimit) };
+}
+
+const setSnapshot =
+  ({ labels, board }: BoardSnapshot): AppThunk<void> =>
+  (dispatch) => {
     dispatch(labelsActions.setLabels(labels));
     dispatch(boardActions.setBoard(board));
   };
 
-/** Commits `write` in one transaction and rereads the board. For bulk and label changes. */
+/** Rereads the labels and the board through `session`. */
+export const reloadBoard =
+  (session: Session): AppThunk =>
+  async (dispatch, getState) =>
+    dispatch(setSnapshot(await findSnapshot(session, getState().board)));
+
+/**
+ * Commits `write` and rereads the board, for bulk and label changes. Both share one transaction, so
+ * a rejection means that nothing was stored.
+ */
 export const commitAndReload =
   <Result>(write: (session: Session) => Promise<Result>): AppThunk<Promise<Result>> =>
-  (dispatch, _getState, { database }) =>
+  (dispatch, getState, { database }) =>
     database.runExclusive(async (session, transact) => {
-      const result = await transact(() => write(session));
+      const { result, snapshot } = await transact(async () => ({
+        result: await write(session),
+        snapshot: await findSnapshot(session, getState().board),
+      }));
       dispatch(dataCommitted());
+      dispatch(setSnapshot(snapshot));
       void dispatch(reconcileReminders());
-      await dispatch(reloadBoard(session));
       return result;
     });
 
