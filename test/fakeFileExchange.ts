@@ -41,6 +41,7 @@ export function createFakeFileExchange(): FakeFileExchange {
         cleanup: async () => void temporaryFiles.delete(copy),
       };
     },
+    deleteTemporaryFiles: () => temporaryFiles.clear(),
 
     sharedFiles,
     setFileToPick: (file) => void (fileToPick = file),

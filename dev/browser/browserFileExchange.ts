@@ -24,5 +24,6 @@ export function createBrowserFileExchange(): FileExchange {
         cleanup: async () => {},
       };
     },
+    deleteTemporaryFiles() {},
   };
 }

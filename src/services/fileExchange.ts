@@ -16,4 +16,6 @@ export interface FileExchange {
   shareJsonFile(fileName: string, json: string): Promise<void>;
   /** Returns null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the exports that are still kept for a receiving app. Never throws. */
+  deleteTemporaryFiles(): void;
 }

@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 
 import { contentsByUri } from '../../../test/mockExpoFileSystem';
 import { createExpoFileExchange } from './expoFileExchange';
-import { deleteTemporaryFiles } from './temporaryFiles';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/mockExpoFileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -46,7 +45,7 @@ it('deletes an export that an earlier process left, and no other file', async ()
   void files.shareJsonFile('lanewise.json', '{}');
   expect(contentsByUri.size).toBe(2);
 
-  deleteTemporaryFiles();
+  files.deleteTemporaryFiles();
   expect([...contentsByUri.keys()]).toEqual(['file:///cache/font.ttf']);
 });
 

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { FileExchange } from '../fileExchange';
-import { createTemporaryPath, deleteIfExists } from './temporaryFiles';
+import { createTemporaryPath, deleteIfExists, deleteTemporaryFiles } from './temporaryFiles';
 
 /** Mail and cloud-drive apps often store a JSON file under one of the generic types. */
 const PICKABLE_MIME_TYPES = ['application/json', 'text/plain', 'application/octet-stream'];
@@ -44,5 +44,7 @@ export function createExpoFileExchange(): FileExchange {
         cleanup: async () => deleteIfExists(copy),
       };
     },
+
+    deleteTemporaryFiles,
   };
 }

@@ -21,7 +21,7 @@ export function deleteIfExists(entry: File | Directory): void {
   }
 }
 
-/** Deletes the exports and recordings that an earlier process left behind. */
+/** Deletes every cached export and recording, also those that an earlier process left behind. */
 export function deleteTemporaryFiles(): void {
   deleteIfExists(getTemporaryRoot());
 }

@@ -66,6 +66,17 @@ it('clears pending and delivered notifications', async () => {
   expect([...scheduler.getListed(), ...scheduler.getDelivered()]).toEqual([]);
 });
 
+it('deletes temporary files', async () => {
+  const app = await createUsedBoard();
+  const { files } = app.services;
+  files.setFileToPick({ name: 'lanewise.json', text: SECRET });
+  await files.pickFile();
+
+  await app.dispatch(deleteAllData());
+
+  expect(files.getTemporaryFileCount()).toBe(0);
+});
+
 it('keeps the entitlement', async () => {
   const app = await createUsedBoard();
   const driver = await app.services.openDatabase();

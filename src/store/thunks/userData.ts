@@ -3,7 +3,7 @@ import { deleteUserData, purgeDeletedData } from '@/db/repositories/userData';
 import { allDataDeleted } from '../actions';
 import type { AppThunk } from '../store';
 
-/** Erases the user's data, settings and notifications. The entitlement stays. */
+/** Erases the user's data, settings, cached exports and notifications. The entitlement stays. */
 export const deleteAllData =
   (): AppThunk =>
   (dispatch, _getState, { database, services, reminderQueue }) =>
@@ -12,6 +12,7 @@ export const deleteAllData =
       await database.runExclusive(async (session, transact) => {
         await transact(() => deleteUserData(session));
         dispatch(allDataDeleted());
+        services.files.deleteTemporaryFiles();
         await purgeDeletedData(session);
       });
       await services.scheduler.cancelAll();
