@@ -1,7 +1,7 @@
 // Schemas and helpers that forms, the import file and server responses share.
 import { z } from 'zod/v3';
 
-import { formatCount } from './text';
+import { countCharacters, formatCount } from './text';
 
 /** A schema that turns any input into an `Output`. */
 export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
@@ -15,16 +15,10 @@ export const timestampSchema = z
   .pipe(z.coerce.date())
   .transform((date) => date.toISOString());
 
-/** Counts code points, as SQLite and the server do. One takes at most two UTF-16 units. */
-function isWithinLength(text: string, maxLength: number): boolean {
-  if (text.length <= maxLength) return true;
-  return text.length <= 2 * maxLength && [...text].length <= maxLength;
-}
-
 /** Returns a schema for optional user text. `fieldLabel` appears in the message that users see. */
 export function createTextSchema(fieldLabel: string, maxLength: number): z.ZodType<string> {
   return z.string().refine(
-    (text) => isWithinLength(text, maxLength),
+    (text) => countCharacters(text) <= maxLength,
     () => ({
       message: `Keep the ${fieldLabel} to ${formatCount(maxLength, 'character')} or fewer.`,
     }),

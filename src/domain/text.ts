@@ -1,4 +1,5 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 const UNDECOMPOSABLE_LETTERS = /[ßøłđıæœς]/g;
 const BASE_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -28,6 +29,11 @@ export function normalizeName(name: string): string {
 /** Replaces pasted line breaks with a space, for an input that wraps but holds one line. */
 export function replaceLineBreaks(text: string): string {
   return text.replace(/[\r\n]+/g, ' ');
+}
+
+/** Counts code points, as SQLite and the server do for their length limits. */
+export function countCharacters(text: string): number {
+  return text.replace(SURROGATE_PAIRS, ' ').length;
 }
 
 /** Returns "1 task" or "2 tasks". */

@@ -68,7 +68,7 @@ function ComposerSheet({ isOpen, status, onClose }: QuickAddComposerProps): Reac
         <FieldMessage
           error={feedback?.tone === 'error' ? feedback.message : undefined}
           characterLimit={MAX_TITLE_LENGTH}
-          characterCount={parsed.title.length}
+          countedText={parsed.title}
         />
         <QuickAddChips
           parsed={parsed}

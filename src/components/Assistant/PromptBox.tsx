@@ -53,11 +53,7 @@ export function PromptBox({
           onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
-        <FieldMessage
-          error={error}
-          characterLimit={MAX_PROMPT_LENGTH}
-          characterCount={prompt.length}
-        />
+        <FieldMessage error={error} characterLimit={MAX_PROMPT_LENGTH} countedText={prompt} />
         <View style={styles.footer}>
           <View style={styles.disclosure}>
             <Icon name="lock-closed-outline" size={14} color="textSecondary" />

@@ -51,11 +51,7 @@ export function ShareTextCard({
           enterKeyHint="done"
           style={styles.title}
         />
-        <FieldMessage
-          error={errors.title}
-          characterLimit={MAX_TITLE_LENGTH}
-          characterCount={title.length}
-        />
+        <FieldMessage error={errors.title} characterLimit={MAX_TITLE_LENGTH} countedText={title} />
       </View>
       {notesState !== 'hidden' && (
         <View>
@@ -71,7 +67,7 @@ export function ShareTextCard({
           <FieldMessage
             error={errors.notes}
             characterLimit={MAX_NOTES_LENGTH}
-            characterCount={notes.length}
+            countedText={notes}
           />
         </View>
       )}

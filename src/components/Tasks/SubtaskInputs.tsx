@@ -120,7 +120,7 @@ function InputRow({ leading, isHighlighted, ...inputProps }: InputRowProps): Rea
             <FieldMessage
               error={error}
               characterLimit={MAX_SUBTASK_TITLE_LENGTH}
-              characterCount={inputProps.value.length}
+              countedText={inputProps.value}
             />
           </View>
         )}

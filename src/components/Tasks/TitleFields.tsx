@@ -42,7 +42,7 @@ export function TitleFields({ form, shouldFocusTitle }: TitleFieldsProps): React
       <FieldMessage
         error={errors.title}
         characterLimit={MAX_TITLE_LENGTH}
-        characterCount={values.title.length}
+        countedText={values.title}
       />
       <TextInput
         ref={(input) => registerInput('description', input)}
@@ -58,7 +58,7 @@ export function TitleFields({ form, shouldFocusTitle }: TitleFieldsProps): React
       <FieldMessage
         error={errors.description}
         characterLimit={MAX_DESCRIPTION_LENGTH}
-        characterCount={values.description.length}
+        countedText={values.description}
       />
     </View>
   );

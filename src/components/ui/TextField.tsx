@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { countCharacters } from '@/domain/text';
 import { createStyleHook } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -16,7 +17,7 @@ interface FieldMessageProps {
   hint?: string;
   /** Shows a counter near this length. Longer text is kept, for validation to report. */
   characterLimit?: number;
-  characterCount?: number;
+  countedText?: string;
 }
 
 interface TextFieldProps extends TextInputProps, FieldMessageProps {
@@ -28,12 +29,12 @@ interface TextFieldProps extends TextInputProps, FieldMessageProps {
   containerStyle?: StyleProp<ViewStyle>;
 }
 
-/** A labelled, framed input with its error and counter. `characterCount` defaults to `value`'s. */
+/** A labelled, framed input with its error and counter. `countedText` defaults to `value`. */
 export function TextField({
   error,
   hint,
   characterLimit,
-  characterCount,
+  countedText,
   isLabelHidden = false,
   icon,
   trailing,
@@ -74,7 +75,7 @@ export function TextField({
         error={error}
         hint={hint}
         characterLimit={characterLimit}
-        characterCount={characterCount ?? inputProps.value?.length}
+        countedText={countedText ?? inputProps.value}
       />
     </View>
   );
@@ -85,9 +86,10 @@ export function FieldMessage({
   error,
   hint,
   characterLimit = Infinity,
-  characterCount = 0,
+  countedText = '',
 }: FieldMessageProps): ReactNode {
   const styles = useStyles();
+  const characterCount = countCharacters(countedText);
   const hasCounter = characterCount >= characterLimit * COUNTER_THRESHOLD;
   if (!error && !hint && !hasCounter) return null;
 
