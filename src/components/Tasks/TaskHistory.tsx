@@ -20,7 +20,7 @@ export function TaskHistory({ task }: { task: Task }): ReactNode {
 
   const lines = [formatEvent(CREATION_LABELS[task.source], task.createdAt)];
   if (task.completedAt !== null) lines.push(formatEvent('Completed', task.completedAt));
-  else if (task.updatedAt !== task.createdAt) lines.push(formatEvent('Edited', task.updatedAt));
+  else if (task.updatedAt !== task.createdAt) lines.push(formatEvent('Updated', task.updatedAt));
 
   return (
     <Text variant="caption" weight="regular" color="textSecondary">
