@@ -51,7 +51,7 @@ test('restores an export of 2,000 tasks onto an empty board', async ({ app, page
 });
 
 test('reports a crash without its message, and recovers', async ({ app, page }) => {
-  await app.open({ board: 'sample' });
+  await app.open({ board: 'sample', hasBackend: true });
   await openTab(page, 'Settings');
   await page.getByRole('switch', { name: 'Send crash reports' }).tap();
   await expect(page.getByRole('switch', { name: 'Send crash reports' })).toBeChecked();
@@ -63,6 +63,7 @@ test('reports a crash without its message, and recovers', async ({ app, page }) 
   expect(request.postDataJSON().errorType).toBe('TypeError');
   expect(request.postDataJSON().frames.length).toBeGreaterThan(0);
   expect(request.postData()).not.toMatch(/dentist|http/);
+  expect((await request.response())?.ok()).toBe(true);
 
   await app.dev.evaluate((dev) =>
     dev.store.dispatch({ type: 'toast/dismissToast', payload: 'crash' }),
