@@ -7,22 +7,15 @@ import { createRandom } from './random';
 
 const OPEN_STATUSES = ['todo', 'todo', 'todo', 'in_progress', 'blocked'] as const;
 const HOURS_PER_DAY = 24;
-
-export interface GeneratorOptions {
-  /** Defaults to a fifth of `taskCount`. */
-  openCount?: number;
-  seed?: number;
-}
+const MAX_OPEN_COUNT = 10_000;
 
 /**
- * Returns `taskCount` tasks with two subtasks each, the open ones first. Half have a due date, and
- * the completed ones span a year. The same arguments give the same board.
+ * Returns `taskCount` tasks with two subtasks each. The first fifth are open, up to `MAX_OPEN_COUNT`.
+ * Half have a due date, and the completed ones span a year.
+ * The same arguments give the same board.
  */
-export function generateBoard(
-  taskCount: number,
-  now: Date,
-  { openCount = Math.ceil(taskCount / 5), seed = 1 }: GeneratorOptions = {},
-): BoardData {
+export function generateBoard(taskCount: number, now: Date, { seed = 1 } = {}): BoardData {
+  const openCount = Math.min(Math.ceil(taskCount / 5), MAX_OPEN_COUNT);
   const random = createRandom(seed);
   const getOffsetTime = (hours: number): string =>
     new Date(now.getTime() + hours * HOUR_MS).toISOString();
