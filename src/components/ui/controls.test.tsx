@@ -61,6 +61,12 @@ it('shows the counter of a field only near characterLimit', async () => {
   expect(screen.getByText('8/10')).toBeOnTheScreen();
 });
 
+it('counts an emoji as one character', async () => {
+  await render(<TextField label="Name" value={'🙂'.repeat(8)} characterLimit={10} />);
+
+  expect(screen.getByText('8/10')).toBeOnTheScreen();
+});
+
 it('presents the error of a field as an alert', async () => {
   await render(<TextField label="Name" error="Enter a name." />);
 

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { MAX_IMPORT_BYTES } from '@/domain/importFile';
+
 import { pressControl } from '../../../test/controls';
 import { EXPORT_V1 } from '../../../test/exportFixture';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
@@ -22,6 +24,16 @@ it('offers the export in the share sheet', async () => {
   expect(app.services.files.sharedFiles).toMatchObject([
     { name: expect.stringMatching(/^lanewise-\d{4}-\d\d-\d\d\.json$/) },
   ]);
+});
+
+it('says when an export is too large to import', async () => {
+  jest
+    .spyOn(TextEncoder.prototype, 'encode')
+    .mockReturnValueOnce(new Uint8Array(MAX_IMPORT_BYTES + 1));
+
+  await pressControl(app, 'button', 'Export data');
+
+  expect(await screen.findByText(/over the 100 MB that Import can restore/)).toBeOnTheScreen();
 });
 
 it.each([

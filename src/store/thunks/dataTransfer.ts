@@ -19,13 +19,14 @@ export interface ImportPreview {
   summary: ImportSummary;
 }
 
-/** Offers the user's data as one JSON file in the share sheet. */
+/** Offers the user's data as one JSON file in the share sheet, and resolves to its size in bytes. */
 export const exportData =
-  (): AppThunk =>
+  (): AppThunk<Promise<number>> =>
   async (dispatch, _getState, { services }) => {
     const now = new Date();
     const json = serializeExport(await dispatch(runQuery(findUserData)), now);
     await services.files.shareJsonFile(`lanewise-${lightFormat(now, 'yyyy-MM-dd')}.json`, json);
+    return new TextEncoder().encode(json).length;
   };
 
 async function readPickedFile(pickedFile: PickedFile): Promise<string> {
