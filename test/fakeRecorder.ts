@@ -8,8 +8,8 @@ import {
   type RecordingListeners,
 } from '@/services/recorder';
 
-/** AAC at 64 kbit/s. */
-const BYTES_PER_MS = 8;
+/** AAC at 32 kbit/s. */
+const BYTES_PER_MS = 4;
 
 export interface FakeRecorder extends Recorder {
   setPermission(status: PermissionStatus): void;

@@ -8,7 +8,9 @@ import av
 
 # Monday 09:00 in New York.
 CLOCK = {"tz": "America/New_York", "now": "2027-01-11T14:00:00Z"}
-SAMPLE_RATE = 48_000
+# The app's recording settings.
+SAMPLE_RATE = 16_000
+BIT_RATE = 32_000
 
 
 def build_run_body(mode="create", **overrides):
@@ -68,13 +70,14 @@ def build_change_output(**overrides):
 
 def encode_tone(*, seconds=1, amplitude=0.3, container_format="ipod", codec="aac"):
     """Return a 200 Hz tone. The defaults give the M4A format that phones record."""
-    period = array("f", (amplitude * math.sin(2 * math.pi * index / 240) for index in range(240)))
+    size = SAMPLE_RATE // 200
+    period = array("f", (amplitude * math.sin(math.tau * index / size) for index in range(size)))
     samples = period * round(200 * seconds)
     frame = av.AudioFrame(format="flt", layout="mono", samples=len(samples))
     frame.planes[0].update(samples.tobytes())
     frame.sample_rate = SAMPLE_RATE
     buffer = io.BytesIO()
     with av.open(buffer, mode="w", format=container_format) as container:
-        stream = container.add_stream(codec, rate=SAMPLE_RATE, layout="mono")
+        stream = container.add_stream(codec, rate=SAMPLE_RATE, layout="mono", bit_rate=BIT_RATE)
         container.mux(stream.encode(frame) + stream.encode(None))
     return buffer.getvalue()

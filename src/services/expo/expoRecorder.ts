@@ -24,12 +24,13 @@ const LEVEL_INTERVAL_MS = 100;
 const SILENCE_DECIBELS = -55;
 const FILE_NAME = 'recording.m4a';
 
-/** Mono AAC in an MP4 container on both platforms, about 480 KB a minute. */
+/** Mono AAC in an MP4 container, at the sample rate of speech models: about 240 KB a minute. */
 const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,
   ...RecordingPresets.HIGH_QUALITY[Platform.OS === 'ios' ? 'ios' : 'android'],
   numberOfChannels: 1,
-  bitRate: 64_000,
+  sampleRate: 16_000,
+  bitRate: 32_000,
   isMeteringEnabled: true,
 };
 
