@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { useOverlay } from './overlayStack';
 import { Toast, TOAST_TIMEOUT_MS, type ToastData } from './Toast';
 
 const onDismiss = jest.fn();
@@ -111,4 +112,32 @@ it('stays after a cancelled swipe', async () => {
   await swipeToast({ translationX: 120 }, State.CANCELLED);
 
   expect(onDismiss).not.toHaveBeenCalled();
+});
+
+describe('with a sheet', () => {
+  const openOverlay = () => renderHook(() => useOverlay(true, () => {}));
+
+  it('is dismissed when one opens', async () => {
+    await render(createToast());
+
+    await openOverlay();
+
+    expect(onDismiss).toHaveBeenCalledWith(1);
+  });
+
+  it('keeps an error when one opens', async () => {
+    await render(createToast({ tone: 'error' }));
+
+    await openOverlay();
+
+    expect(onDismiss).not.toHaveBeenCalled();
+  });
+
+  it('stays when it appears over an open one', async () => {
+    await openOverlay();
+
+    await render(createToast());
+
+    expect(onDismiss).not.toHaveBeenCalled();
+  });
 });

@@ -61,7 +61,14 @@ export function Toast<Id extends string | number>({
       offset={{ opened: bottomOffset - SPACING.md }}
       style={[styles.host, isAtTop ? { top: insets.top + SPACING.sm } : { bottom: bottomOffset }]}
     >
-      {toast && <ToastCard key={toast.id} toast={toast} onDismiss={() => onDismiss(toast.id)} />}
+      {toast && (
+        <ToastCard
+          key={toast.id}
+          toast={toast}
+          isAtTop={isAtTop}
+          onDismiss={() => onDismiss(toast.id)}
+        />
+      )}
     </KeyboardStickyView>
   );
 }
@@ -86,7 +93,13 @@ function useToastTimeout(timeoutMs: number | null, onTimeout: () => void): void 
   }, [timeoutMs]);
 }
 
-function ToastCard({ toast, onDismiss }: { toast: ToastData; onDismiss: () => void }): ReactNode {
+interface ToastCardProps {
+  toast: ToastData;
+  isAtTop: boolean;
+  onDismiss: () => void;
+}
+
+function ToastCard({ toast, isAtTop, onDismiss }: ToastCardProps): ReactNode {
   const { message, tone, actions } = toast;
   const styles = useStyles();
   const motion = useMotion();
@@ -99,6 +112,14 @@ function ToastCard({ toast, onDismiss }: { toast: ToastData; onDismiss: () => vo
   const timeoutMs = isBrief ? TOAST_TIMEOUT_MS.brief : TOAST_TIMEOUT_MS.extended;
   useToastTimeout(isDragging ? null : timeoutMs, onDismiss);
   useAnnouncement(message);
+
+  // At the top it can cover a tall sheet's header, so a toast from before the sheet ends at once.
+  const [hasStartedAtTop] = useState(isAtTop);
+  const isOutdated = isAtTop && !hasStartedAtTop && tone !== 'error';
+  const dismissOutdated = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (isOutdated) dismissOutdated();
+  }, [isOutdated]);
 
   const swipe = usePanGesture({
     testID: 'toast-swipe',
