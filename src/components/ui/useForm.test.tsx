@@ -54,6 +54,15 @@ it('clears an error once its field is corrected', async () => {
   expect(form.current.errors).toEqual({});
 });
 
+it('rechecks every edit after a submit', async () => {
+  const form = await renderForm();
+  await act(() => form.current.validateValues());
+
+  await act(() => form.current.setValue('notes', 'long'));
+
+  expect(form.current.errors.notes).toBe('Too long.');
+});
+
 it('submits the latest values through the handlers of an earlier render', async () => {
   const { setValue, validateValues } = (await renderForm()).current;
 

@@ -27,8 +27,8 @@ function findErrors<Values>(schema: Schema<Values>, values: Values): FormErrors<
 }
 
 /**
- * Holds the values of a flat form. An edit rechecks a field that has an error, or any field with
- * `shouldValidateOnChange`.
+ * Holds the values of a flat form. An edit rechecks its field after the first submit, or from the
+ * start with `shouldValidateOnChange`.
  */
 export function useForm<Values extends object>(
   schema: Schema<Values>,
@@ -40,15 +40,15 @@ export function useForm<Values extends object>(
   const inputsRef = useRef(new Map<keyof Values, TextInputInstance | null>());
   // A sheet's content gets new props late, so its handlers can be older than the last keystroke.
   const latestValuesRef = useRef(initialValues);
+  const validatesOnChangeRef = useRef(shouldValidateOnChange);
 
   function setValue<Name extends keyof Values>(name: Name, value: Values[Name]): void {
     const nextValues = { ...latestValuesRef.current, [name]: value };
     latestValuesRef.current = nextValues;
     setValues(nextValues);
+    if (!validatesOnChangeRef.current) return;
     const error = findErrors(schema, nextValues)[name];
-    setErrors((current) =>
-      shouldValidateOnChange || current[name] ? { ...current, [name]: error } : current,
-    );
+    setErrors((current) => ({ ...current, [name]: error }));
   }
 
   function registerInput(name: keyof Values, input: TextInputInstance | null): void {
@@ -60,6 +60,7 @@ export function useForm<Values extends object>(
   }
 
   function validateValues(): Values | null {
+    validatesOnChangeRef.current = true;
     const nextErrors = findErrors(schema, latestValuesRef.current);
     setErrors(nextErrors);
     const [firstInvalidName] = Object.keys(nextErrors) as (keyof Values)[];
