@@ -92,7 +92,7 @@ describe('pending', () => {
     expect(getPromptInput()).toHaveDisplayValue(PROMPT);
   });
 
-  it('keeps an answer that arrives on another tab for review', async () => {
+  async function receiveAnswerOnBoardTab() {
     const app = await renderPremiumApp();
     const response = Promise.withResolvers<void>();
     app.server.enqueue('/ai/run', { waitFor: response.promise });
@@ -100,6 +100,11 @@ describe('pending', () => {
     await app.navigate('Tabs', { screen: 'Board' });
     await act(async () => response.resolve());
     await screen.findByText('The assistant has answered');
+    return app;
+  }
+
+  it('keeps an answer that arrives on another tab for review', async () => {
+    const app = await receiveAnswerOnBoardTab();
     expect(app.navigation.getCurrentRoute()?.name).toBe('Board');
 
     await app.navigate('Tabs', { screen: 'Assistant' });
@@ -108,13 +113,7 @@ describe('pending', () => {
   });
 
   it('keeps the next prompt when an earlier answer opens', async () => {
-    const app = await renderPremiumApp();
-    const response = Promise.withResolvers<void>();
-    app.server.enqueue('/ai/run', { waitFor: response.promise });
-    await sendPrompt(PROMPT);
-    await app.navigate('Tabs', { screen: 'Board' });
-    await act(async () => response.resolve());
-    await screen.findByText('The assistant has answered');
+    const app = await receiveAnswerOnBoardTab();
     await app.navigate('Tabs', { screen: 'Assistant' });
     await fireEvent.changeText(getPromptInput(), 'renew the passport');
 

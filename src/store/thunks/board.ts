@@ -21,7 +21,7 @@ interface BoardSnapshot {
   board: Board;
 }
 
-/** Reads the labels, and as much of the board as `current` holds. Deleted tags leave the filter. */
+/** Reads the labels and the board, with every Done page in `columns`. Deleted tags leave `filter`. */
 async function findSnapshot(session: Session, { filter, columns }: Board): Promise<BoardSnapshot> {
   const labels = await findLabels(session);
   const tagIds = filter.tagIds.filter((tagId) => labels.tags.some((tag) => tag.id === tagId));
